@@ -1,0 +1,31 @@
+export const UNKNOWN_LANGUAGE = "und";
+
+/** The languages offered for speech and translation. `locale` is the recogniser's usual region. */
+export const LANGUAGES = [
+  { code: "ar", locale: "ar-SA", name: "Arabic" },
+  { code: "zh", locale: "zh-CN", name: "Chinese" },
+  { code: "cs", locale: "cs-CZ", name: "Czech" },
+  { code: "da", locale: "da-DK", name: "Danish" },
+  { code: "nl", locale: "nl-NL", name: "Dutch" },
+  { code: "en", locale: "en-US", name: "English" },
+  { code: "fi", locale: "fi-FI", name: "Finnish" },
+  { code: "fr", locale: "fr-FR", name: "French" },
+  { code: "de", locale: "de-DE", name: "German" },
+  { code: "el", locale: "el-GR", name: "Greek" },
+  { code: "he", locale: "he-IL", name: "Hebrew" },
+  { code: "hi", locale: "hi-IN", name: "Hindi" },
+  { code: "id", locale: "id-ID", name: "Indonesian" },
+  { code: "it", locale: "it-IT", name: "Italian" },
+  { code: "ja", locale: "ja-JP", name: "Japanese" },
+  { code: "ko", locale: "ko-KR", name: "Korean" },
+  { code: "nb", locale: "nb-NO", name: "Norwegian" },
+  { code: "pl", locale: "pl-PL", name: "Polish" },
+  { code: "pt", locale: "pt-BR", name: "Portuguese" },
+  { code: "ru", locale: "ru-RU", name: "Russian" },
+  { code: "es", locale: "es-ES", name: "Spanish" },
+  { code: "sv", locale: "sv-SE", name: "Swedish" },
+  { code: "th", locale: "th-TH", name: "Thai" },
+  { code: "tr", locale: "tr-TR", name: "Turkish" },
+  { code: "uk", locale: "uk-UA", name: "Ukrainian" },
+  { code: "vi", locale: "vi-VN", name: "Vietnamese" },
+] as const;

@@ -1,0 +1,70 @@
+import { UNKNOWN_LANGUAGE } from "@/packages/constants/languages";
+import { MAX_NOTE_CHARS, MAX_TITLE_CHARS } from "@/packages/constants/limits";
+import type { LocalMoment, Memory } from "@/packages/types/model";
+
+import type { Core } from "../core";
+import type { Transaction } from "../db/database";
+import { Refusal } from "../errors";
+import { addVersion, queueAutoTagging, readShownVersion, refreshText } from "../memories/versions";
+import { formatNumber } from "../text/format";
+import { takeDraft, type NoteText } from "./drafts";
+import { insertMemory, localMoment } from "./new-memory";
+
+function refuseIfLonger(what: string, text: string, limit: number): void {
+  if (text.length <= limit) return;
+  throw new Refusal(
+    `A ${what} can hold ${formatNumber(limit)} characters, and this one has ${formatNumber(text.length)}.`,
+  );
+}
+
+// Pasted text brings other line ends, and sometimes NULs, at which SQLite's C strings would stop.
+const tidy = (text: string) => text.replace(/\r\n?/g, "\n").replaceAll("\0", " ");
+
+function checked({ title, body }: NoteText): { title: string | null; text: string } {
+  refuseIfLonger("title", title, MAX_TITLE_CHARS);
+  refuseIfLonger("note", body, MAX_NOTE_CHARS);
+  return { title: tidy(title).trim() || null, text: tidy(body) };
+}
+
+export async function insertNote(
+  tx: Transaction,
+  note: NoteText,
+  moment: LocalMoment,
+): Promise<string> {
+  const { title, text } = checked(note);
+  if (!title && !text.trim()) throw new Refusal("Write something first.");
+  const memoryId = await insertMemory(tx, { ...moment, type: "text", title });
+  const original = { memoryId, kind: "original", language: UNKNOWN_LANGUAGE, text } as const;
+  await addVersion(tx, original, { show: true });
+  return memoryId;
+}
+
+/** Saves the editor's new note, dated when its draft began, and gives its id. */
+export function saveNote({ db, device }: Core, note: NoteText): Promise<string> {
+  return db.write(async (tx) =>
+    insertNote(tx, note, (await takeDraft(tx, null)) ?? localMoment(device.system)),
+  );
+}
+
+/** Changed text becomes an edit version; a changed title alone adds none. */
+export function editMemory({ db }: Core, memoryId: string, note: NoteText): Promise<void> {
+  return db.write(async (tx) => {
+    const { title, text } = checked(note);
+    const before = await tx.first<Pick<Memory, "title">>(
+      "SELECT title FROM memories WHERE id = ?",
+      memoryId,
+    );
+    if (!before) throw new Refusal("This memory has been deleted.");
+    await takeDraft(tx, memoryId);
+    await tx.run("UPDATE memories SET title = ? WHERE id = ?", title, memoryId);
+
+    const shown = await readShownVersion(tx, memoryId);
+    if (text !== (shown?.text ?? "")) {
+      const language = shown?.language ?? UNKNOWN_LANGUAGE;
+      await addVersion(tx, { memoryId, kind: "edit", language, text }, { show: true });
+    } else if (title !== before.title) {
+      await queueAutoTagging(tx, memoryId);
+      await refreshText(tx, memoryId);
+    }
+  });
+}

@@ -1,0 +1,9 @@
+import type { Device } from "@/packages/types/device";
+
+import type { Database } from "./db/database";
+
+/** What every notebook operation is handed. */
+export interface Core {
+  db: Database;
+  device: Device;
+}

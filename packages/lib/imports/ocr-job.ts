@@ -1,0 +1,3 @@
+import type { JobHandler } from "../jobs/handler";
+
+export const ocrJob: JobHandler = async () => async () => {};

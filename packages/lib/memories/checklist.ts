@@ -1,0 +1,91 @@
+import type { ChecklistItem, TextVersion } from "@/packages/types/model";
+
+import type { Core } from "../core";
+import type { Sql, Transaction } from "../db/database";
+import { isChecklistItem, isTicked, parseBlocks, type Block } from "../text/markdown";
+
+const itemsIn = (body: string) =>
+  parseBlocks(body)
+    .filter(isChecklistItem)
+    .map((block) => ({ text: block.text.trim(), typedAsDone: isTicked(block) }));
+
+/** Hands each row out once, by its words; rows with the same words go in their order. */
+function takerByText(rows: ChecklistItem[]): (text: string) => ChecklistItem | undefined {
+  const waiting = new Map(rows.map(({ text }): [string, ChecklistItem[]] => [text, []]));
+  for (const row of [...rows].reverse()) waiting.get(row.text)?.push(row);
+  return (text) => waiting.get(text)?.pop();
+}
+
+export async function readChecklist(sql: Sql, memoryId: string): Promise<ChecklistItem[]> {
+  const rows = await sql.all<ChecklistItem>(
+    "SELECT * FROM checklist_items WHERE memoryId = ? ORDER BY position",
+    memoryId,
+  );
+  return rows.map((row) => ({ ...row, done: Boolean(row.done) }));
+}
+
+/** Rebuilds the rows from the text. A tick follows its item's words, unless its box was retyped. */
+export async function syncChecklist(
+  tx: Transaction,
+  memoryId: string,
+  previousBody: string,
+  body: string,
+): Promise<void> {
+  const previousItems = itemsIn(previousBody);
+  const take = takerByText(previousItems.length > 0 ? await readChecklist(tx, memoryId) : []);
+  await tx.run("DELETE FROM checklist_items WHERE memoryId = ?", memoryId);
+  for (const [position, { text, typedAsDone }] of itemsIn(body).entries()) {
+    const row = take(text);
+    const keepsTick = row && previousItems[row.position]?.typedAsDone === typedAsDone;
+    const done = Number(keepsTick ? row.done : typedAsDone);
+    const id = row?.id ?? tx.newId();
+    await tx.insert("checklist_items", { id, memoryId, position, done, text });
+  }
+}
+
+export function tickItem(
+  { db }: Core,
+  { memoryId, id }: Pick<ChecklistItem, "memoryId" | "id">,
+  done: boolean,
+): Promise<void> {
+  return db.write(async (tx) => {
+    await tx.run(
+      "UPDATE checklist_items SET done = ? WHERE memoryId = ? AND id = ?",
+      Number(done),
+      memoryId,
+      id,
+    );
+    tx.touch("memories", memoryId);
+  });
+}
+
+export interface NoteLine {
+  block: Block;
+  item?: ChecklistItem;
+}
+
+type VersionText = Pick<TextVersion, "kind" | "text">;
+
+/** A version's lines, each checklist line with the row that holds its tick. */
+export function pairWithItems({ kind, text }: VersionText, checklist: ChecklistItem[]): NoteLine[] {
+  const blocks = parseBlocks(text);
+  // A polish or a translation has the same items in other words.
+  const isReworded =
+    (kind === "polish" || kind === "translation") &&
+    blocks.filter(isChecklistItem).length === checklist.length;
+  const take = takerByText(checklist);
+  let position = 0;
+  return blocks.map((block) =>
+    isChecklistItem(block)
+      ? { block, item: isReworded ? checklist[position++] : take(block.text.trim()) }
+      : { block },
+  );
+}
+
+/** A version's text with each box as it is ticked now, for sharing and export. */
+export function withTicks(version: VersionText, checklist: ChecklistItem[]): string {
+  const lines = pairWithItems(version, checklist).map(({ block: { marker, text }, item }) =>
+    item ? marker.replace(/\[.?\]/, item.done ? "[x]" : "[ ]") + text : marker + text,
+  );
+  return lines.join("\n");
+}

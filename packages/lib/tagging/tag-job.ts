@@ -1,0 +1,3 @@
+import type { JobHandler } from "../jobs/handler";
+
+export const tagJob: JobHandler = async () => async () => {};

@@ -1,0 +1,36 @@
+import type { LocalMoment } from "@/packages/types/model";
+
+const DAY_MS = 86_400_000;
+
+// A wall time formatted as UTC reads as the owner's clock did, wherever the phone is now.
+const wallTime = (moment: LocalMoment) => moment.capturedAt + moment.utcOffsetMinutes * 60_000;
+
+function formatter(options: Intl.DateTimeFormatOptions): (moment: LocalMoment) => string {
+  let format: Intl.DateTimeFormat | undefined;
+  return (moment) => {
+    format ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: "UTC" });
+    return format.format(wallTime(moment));
+  };
+}
+
+export const formatTime = formatter({ hour: "numeric", minute: "2-digit" });
+export const formatDate = formatter({ day: "numeric", month: "short", year: "numeric" });
+const formatDayThisYear = formatter({ weekday: "long", day: "numeric", month: "long" });
+const formatDayWithYear = formatter({ day: "numeric", month: "long", year: "numeric" });
+
+export function formatMoment(moment: LocalMoment): string {
+  return `${formatDate(moment)} · ${formatTime(moment)}`;
+}
+
+/** Counts calendar days, so a clock change cannot shift it. */
+export function dayNumber(moment: LocalMoment): number {
+  return Math.floor(wallTime(moment) / DAY_MS);
+}
+
+export function formatDayHeading(moment: LocalMoment, now: LocalMoment): string {
+  const daysAgo = dayNumber(now) - dayNumber(moment);
+  if (daysAgo === 0) return "Today";
+  if (daysAgo === 1) return "Yesterday";
+  const yearOf = (at: LocalMoment) => new Date(wallTime(at)).getUTCFullYear();
+  return (yearOf(moment) === yearOf(now) ? formatDayThisYear : formatDayWithYear)(moment);
+}
