@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { RecordingBar } from "@/packages/components/recorder/recording-bar";
+import { TabBar } from "@/packages/components/shell/tab-bar";
+import { measures } from "@/packages/constants/theme";
+import type { TabRoutes } from "@/packages/types/routes";
+
+import { GraphScreen } from "./graph-screen";
+import { SearchScreen } from "./search-screen";
+import { SettingsScreen } from "./settings-screen";
+import { TimelineScreen } from "./timeline-screen";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const withRecordingBar = ({ children }: { children: ReactNode }) => (
+  <>
+    {children}
+    <RecordingBar />
+  </>
+);
+
+export function Tabs(): ReactNode {
+  const isWide = useWindowDimensions().width >= measures.wide;
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? "left" : "bottom" }}
+      screenLayout={withRecordingBar}
+      tabBar={(props) => <TabBar {...props} isSidebar={isWide} />}
+    >
+      <Tab.Screen name="Timeline" component={TimelineScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Graph" component={GraphScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

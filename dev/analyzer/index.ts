@@ -1,0 +1,5 @@
+import type { Analyzer } from "@/packages/types/analyzer";
+
+export function createBrowserAnalyzer(): Analyzer {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+import type { MemoryDetail } from "@/packages/lib/memories/detail";
+
+export function RewriteActions(_props: { detail: MemoryDetail }): ReactNode {
+  return null;
+}

@@ -1,0 +1,48 @@
+import { useRef, type ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Platform, Pressable } from "react-native";
+
+import { useDialog } from "@/packages/hooks/dialog";
+
+import { ChoiceSheet } from "./choice-sheet";
+import { ConfirmCard } from "./confirm-card";
+
+export function DialogHost(): ReactNode {
+  const { dialog, isOpen } = useDialog();
+  const sendAnswer = useRef<() => void>(undefined);
+  if (!dialog) return null;
+  const { id, question, answer } = dialog;
+
+  function close(choice: number | null): void {
+    useDialog.setState({ isOpen: false });
+    // iOS cannot present a picker or another dialog until this one has gone.
+    if (Platform.OS === "ios") sendAnswer.current = () => answer(choice);
+    else answer(choice);
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={question.title}
+      visible={isOpen}
+      onRequestClose={() => close(null)}
+      onDismiss={() => sendAnswer.current?.()}
+    >
+      <KeyboardAvoidingView behavior="padding" className="flex-1 items-center justify-center">
+        {"options" in question ? (
+          <ChoiceSheet choice={question} onAnswer={close} />
+        ) : (
+          <ConfirmCard key={id} confirmation={question} onAnswer={close} />
+        )}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          className="absolute inset-0 bg-black/50"
+          onPress={() => close(null)}
+        />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

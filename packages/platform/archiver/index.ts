@@ -1,0 +1,6 @@
+import type { Archiver } from "@/packages/types/archiver";
+import type { FileStore } from "@/packages/types/storage";
+
+export function createPhoneArchiver(_files: FileStore): Archiver {
+  return {};
+}
