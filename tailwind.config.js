@@ -6,7 +6,10 @@ const variables = (palette) => mapEntries(palette, ([name, hex]) => [`--${name}`
 
 /** @type {import("tailwindcss").Config} */
 module.exports = {
-  content: { relative: true, files: ["./{app,packages/components}/**/*.{ts,tsx}"] },
+  content: {
+    relative: true,
+    files: ["./{app,packages/components,packages/platform,dev/media,dev/sample}/**/*.{ts,tsx}"],
+  },
   presets: [require("nativewind/preset")],
   corePlugins: { fontWeight: false },
   theme: {

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from "react";
 
 import { DetailBar } from "@/packages/components/detail/detail-bar";
 import { DetailBody } from "@/packages/components/detail/detail-body";
+import { RecordingBar } from "@/packages/components/recorder/recording-bar";
 import { Page, TopBar } from "@/packages/components/ui/page";
 import { FailedState, LoadingState } from "@/packages/components/ui/states";
 import { useLive } from "@/packages/hooks/use-live";
@@ -36,6 +37,7 @@ export function DetailScreen({
       ) : (
         <LoadingState />
       )}
+      <RecordingBar />
     </Page>
   );
 }

@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
 import { NoteEditor } from "@/packages/components/editor/note-editor";
+import { RecordingBar } from "@/packages/components/recorder/recording-bar";
 import { Page, TopBar } from "@/packages/components/ui/page";
 import { FailedState, LoadingState } from "@/packages/components/ui/states";
 import { useLive } from "@/packages/hooks/use-live";
@@ -32,5 +33,10 @@ export function EditorScreen({ route }: NativeStackScreenProps<StackRoutes, "Edi
       </Page>
     );
   }
-  return <Page>{value ? <NoteEditor memoryId={memoryId} {...value} /> : <LoadingState />}</Page>;
+  return (
+    <Page>
+      {value ? <NoteEditor memoryId={memoryId} {...value} /> : <LoadingState />}
+      <RecordingBar />
+    </Page>
+  );
 }
