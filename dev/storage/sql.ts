@@ -6,7 +6,7 @@ import type { SqlDriver } from "@/packages/types/storage";
 // Long enough for a page that is being reloaded to let go.
 const HANDOVER_MS = 3000;
 
-let driver: SqlDriver | undefined;
+let connect: (() => Promise<SqlDriver>) | undefined;
 
 function becomeTheOnlyTab(): Promise<void> {
   return new Promise((granted, refused) => {
@@ -18,10 +18,9 @@ function becomeTheOnlyTab(): Promise<void> {
 }
 
 export async function openBrowserSql(): Promise<SqlDriver> {
-  if (driver) return driver;
-  await becomeTheOnlyTab();
-  const worker = new Worker(new URL("./sqlite-worker", window.location.href));
-  // Comlink's types drop the row type that `query` is given.
-  driver = wrap<SqlDriver>(worker) as SqlDriver;
-  return driver;
+  if (!connect) {
+    await becomeTheOnlyTab();
+    connect = wrap<() => SqlDriver>(new Worker(new URL("./sqlite-worker", window.location.href)));
+  }
+  return connect();
 }

@@ -1,7 +1,5 @@
-import type { Sqlite3Static } from "@sqlite.org/sqlite-wasm";
-import { expose } from "comlink";
-
-import type { SqlDriver } from "@/packages/types/storage";
+import type { SAHPoolUtil, Sqlite3Static } from "@sqlite.org/sqlite-wasm";
+import { expose, proxy } from "comlink";
 
 import { wrapWasmDatabase } from "./wasm-query";
 
@@ -15,7 +13,7 @@ declare const self: {
   }): Promise<Sqlite3Static>;
 };
 
-async function open(): Promise<SqlDriver> {
+async function loadPool(): Promise<SAHPoolUtil> {
   self.importScripts("/vendor/sqlite/sqlite3.js");
   // It warns about a storage backend that we do not use, and of errors that it also throws.
   self.sqlite3ApiConfig = { warn: () => {} };
@@ -25,14 +23,9 @@ async function open(): Promise<SqlDriver> {
         ({ instance, module }) => done(instance, module),
       ),
   });
-  const pool = await sqlite.installOpfsSAHPoolVfs({ directory: "database" });
-  return wrapWasmDatabase(new pool.OpfsSAHPoolDb("/wrenkeep.db"));
+  return sqlite.installOpfsSAHPoolVfs({ directory: "database" });
 }
 
-const opening = open();
+const pool = loadPool();
 
-expose({
-  query: async (statement, parameters) => (await opening).query(statement, parameters),
-  execute: async (script) => (await opening).execute(script),
-  close: async () => (await opening).close(),
-} satisfies SqlDriver);
+expose(async () => proxy(wrapWasmDatabase(new (await pool).OpfsSAHPoolDb("/wrenkeep.db"))));

@@ -16,29 +16,35 @@ const PRAGMAS = `
   PRAGMA cache_size = -32000;
 `;
 
-export async function openDatabase(
-  driver: SqlDriver,
-  system: System,
-  migrations: readonly string[] = MIGRATIONS,
-): Promise<Database> {
+async function prepare(driver: SqlDriver, db: Database, migrations: readonly string[]) {
   await driver.execute("PRAGMA locking_mode = EXCLUSIVE");
-  const [{ user_version: version }] = await driver.query<{ user_version: number }>(
-    "PRAGMA user_version",
-    [],
-  );
+  const [{ user_version: version }] = await db.all<{ user_version: number }>("PRAGMA user_version");
   if (version > migrations.length) {
-    await driver.close();
     throw new Refusal(
       "This notebook was saved by a newer Wrenkeep. Update the app to open it. Nothing was changed.",
     );
   }
 
   await driver.execute(PRAGMAS);
-  const db = createDatabase(driver, system);
   for (let next = version; next < migrations.length; next++) {
     await db.write(() => driver.execute(`${migrations[next]}; PRAGMA user_version = ${next + 1}`));
   }
   // A kill may have come between a deletion and its checkpoint. A full disk must not stop the launch.
   await driver.execute(EMPTY_THE_LOG).catch(() => undefined);
-  return db;
+}
+
+export async function openDatabase(
+  driver: SqlDriver,
+  system: System,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<Database> {
+  const db = createDatabase(driver, system);
+  try {
+    await prepare(driver, db, migrations);
+    return db;
+  } catch (error) {
+    // Its exclusive lock would defeat a second try.
+    await db.close();
+    throw error;
+  }
 }
