@@ -11,6 +11,8 @@ module.exports = {
     files: ["./{app,packages/components,packages/platform,dev/media,dev/sample}/**/*.{ts,tsx}"],
   },
   presets: [require("nativewind/preset")],
+  // Colours follow the system through the variables below. In "media" mode NativeWind throws in a browser.
+  darkMode: "class",
   corePlugins: { fontWeight: false },
   theme: {
     screens: { wide: `${measures.wide}px` },

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { openNotebook, type Notebook } from "@/packages/lib/notebook";
 
+import { filesOnDisk } from "../support/database-bytes";
 import { createFakeAnalyzer } from "./analyzer";
 import { createFakeArchiver } from "./archiver";
 import { createFakeFiles } from "./files";
@@ -39,7 +40,12 @@ export async function openTestNotebook(given?: FakeDevice): Promise<TestNotebook
 
 /** Kills the app, which gets no chance to tidy up, and launches it on the same storage. */
 export async function relaunch({ device, jobs }: TestNotebook): Promise<TestNotebook> {
+  const [database, log] = filesOnDisk(device.sql);
   await device.sql.close();
   void jobs.stop();
+  // Closing rolled back and emptied the log, which a kill would not have done.
+  const { sqlite3_js_posix_create_file: writeFile } = device.sql.sqlite.capi;
+  writeFile(`/${device.databaseName}`, database);
+  if (log.length > 0) writeFile(`/${device.databaseName}-wal`, log);
   return openTestNotebook({ ...device, sql: await openSqlite(device.databaseName) });
 }

@@ -1,6 +1,14 @@
+import type { openSqlite } from "../fakes/sqlite";
+
+type Connection = Awaited<ReturnType<typeof openSqlite>>;
+
+// Where these stand in SQLite's sqlite3_io_methods.
+const READ_OFFSET = 8;
+const FILE_SIZE_OFFSET = 24;
+
 /** The raw bytes of the database file and its log, free pages and stale frames included. */
-export function bytesOnDisk({ sqlite: { capi, wasm }, handle }): Buffer {
-  function readFile(which: number): Buffer {
+export function filesOnDisk({ sqlite: { capi, wasm }, handle }: Connection): Buffer[] {
+  function readFile(which: Parameters<typeof capi.sqlite3_file_control>[2]): Buffer {
     const scope = wasm.scopedAllocPush();
     try {
       const answer = wasm.scopedAlloc(8);
@@ -8,16 +16,20 @@ export function bytesOnDisk({ sqlite: { capi, wasm }, handle }): Buffer {
       const file = wasm.peekPtr(answer);
       if (!wasm.peekPtr(file)) return Buffer.alloc(0);
 
-      const methods = new capi.sqlite3_io_methods(wasm.peekPtr(file));
-      wasm.functionEntry(methods.$xFileSize)(file, answer);
+      const method = (offset: number) =>
+        wasm.functionEntry(wasm.peekPtr(wasm.peekPtr(file) + offset))!;
+      method(FILE_SIZE_OFFSET)(file, answer);
       const size = Number(wasm.peek64(answer));
       const bytes = wasm.scopedAlloc(size + 1);
-      wasm.functionEntry(methods.$xRead)(file, bytes, size, 0n);
+      method(READ_OFFSET)(file, bytes, size, 0n);
       return Buffer.from(wasm.heap8u().subarray(bytes, bytes + size));
     } finally {
       wasm.scopedAllocPop(scope);
     }
   }
   const files = [capi.SQLITE_FCNTL_FILE_POINTER, capi.SQLITE_FCNTL_JOURNAL_POINTER];
-  return Buffer.concat(files.map(readFile));
+  return files.map(readFile);
 }
+
+export const bytesOnDisk = (connection: Connection): Buffer =>
+  Buffer.concat(filesOnDisk(connection));
