@@ -7,14 +7,14 @@ const READ_OFFSET = 8;
 const FILE_SIZE_OFFSET = 24;
 
 /** The raw bytes of the database file and its log, free pages and stale frames included. */
-export function filesOnDisk({ sqlite: { capi, wasm }, handle }: Connection): Buffer[] {
-  function readFile(which: Parameters<typeof capi.sqlite3_file_control>[2]): Buffer {
+export function filesOnDisk({ sqlite: { capi, wasm }, handle }: Connection): Uint8Array[] {
+  function readFile(which: Parameters<typeof capi.sqlite3_file_control>[2]): Uint8Array {
     const scope = wasm.scopedAllocPush();
     try {
       const answer = wasm.scopedAlloc(8);
       capi.sqlite3_file_control(handle, "main", which, answer);
       const file = wasm.peekPtr(answer);
-      if (!wasm.peekPtr(file)) return Buffer.alloc(0);
+      if (!wasm.peekPtr(file)) return new Uint8Array();
 
       const method = (offset: number) =>
         wasm.functionEntry(wasm.peekPtr(wasm.peekPtr(file) + offset))!;
@@ -22,7 +22,7 @@ export function filesOnDisk({ sqlite: { capi, wasm }, handle }: Connection): Buf
       const size = Number(wasm.peek64(answer));
       const bytes = wasm.scopedAlloc(size + 1);
       method(READ_OFFSET)(file, bytes, size, 0n);
-      return Buffer.from(wasm.heap8u().subarray(bytes, bytes + size));
+      return wasm.heap8u().slice(bytes, bytes + size);
     } finally {
       wasm.scopedAllocPop(scope);
     }
