@@ -1,6 +1,34 @@
+import {
+  getRecordingPermissionsAsync,
+  requestNotificationPermissionsAsync,
+  requestRecordingPermissionsAsync,
+} from "expo-audio";
+import { Platform } from "react-native";
+
+import { audioPackaging } from "@/modules/wrenkeep-engines/src/audio-packaging";
 import type { Recorder } from "@/packages/types/recorder";
 import type { FileStore } from "@/packages/types/storage";
 
-export function createPhoneRecorder(_files: FileStore): Recorder {
-  return {};
+import { enterPlaybackMode } from "./audio-mode";
+import { ADTS, openTake, TAKES_FOLDER } from "./take";
+
+export function createPhoneRecorder(files: FileStore): Recorder {
+  // iOS refuses during a call. That must not stop the launch; memos then obey the silent switch.
+  enterPlaybackMode().catch(() => undefined);
+
+  return {
+    folder: TAKES_FOLDER,
+    raw: ADTS,
+    packaged: { extension: "m4a", mimeType: "audio/mp4" },
+    isAllowed: async () => (await getRecordingPermissionsAsync()).granted,
+    async prepare(request) {
+      if (!(await requestRecordingPermissionsAsync()).granted) return null;
+      // Android records out of sight only under a notification.
+      const worksInBackground =
+        Platform.OS !== "android" || (await requestNotificationPermissionsAsync()).granted;
+      return openTake(request, worksInBackground);
+    },
+    repackage: async (from, to) =>
+      audioPackaging.repackage(await files.uriOf(from), await files.uriOf(to)),
+  };
 }
