@@ -1,16 +1,131 @@
 import type { TranscriptSegment } from "@/packages/types/model";
 
-import type { Transaction } from "../db/database";
+import type { Sql, Transaction } from "../db/database";
+import { scrubPageKeys } from "./page-keys";
+import {
+  packParts,
+  readParts,
+  readTagPart,
+  spoken,
+  TAG_PART,
+  type Parts,
+  type Wanted,
+} from "./passages";
+import { toTerms } from "./tokens";
+
+const LAST_PART = 0xffff;
+
+async function readIndexedParts(sql: Sql, key: number, from = 0, to = LAST_PART): Promise<Parts> {
+  const rows = await sql.all<{ part: number; passages: string }>(
+    `SELECT part, json_group_array(json_array(field, segment, content) ORDER BY line) AS passages
+     FROM search_rows WHERE memoryKey = ? AND part BETWEEN ? AND ? GROUP BY part`,
+    key,
+    from,
+    to,
+  );
+  return new Map(rows.map(({ part, passages }) => [part, JSON.parse(passages)]));
+}
+
+/** Gives the terms that it took out. */
+async function removePart(tx: Transaction, key: number, part: number): Promise<string> {
+  const where = "WHERE memoryKey = ? AND part = ?";
+  const [{ terms }] = await tx.all<{ terms: string }>(
+    `SELECT group_concat(terms || variants, '') AS terms FROM search_rows ${where}`,
+    key,
+    part,
+  );
+  await tx.run(
+    `INSERT INTO search_index (search_index, rowid, heading, tags, text)
+     SELECT 'delete', id, heading, tags, text FROM search_parts ${where}`,
+    key,
+    part,
+  );
+  await tx.run(`DELETE FROM search_rows ${where}`, key, part);
+  return terms;
+}
+
+/** Gives the terms that it put in. */
+async function addPart(tx: Transaction, { key, parts }: Wanted, part: number): Promise<string> {
+  const rows = (parts.get(part) ?? []).map(([field, segment, content]) => {
+    const { terms, variants } = toTerms(content);
+    return [field, segment, terms, variants, content] as const;
+  });
+  await tx.run(
+    `INSERT INTO search_rows
+     SELECT ?, ?, key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
+     FROM json_each(?)`,
+    key,
+    part,
+    JSON.stringify(rows),
+  );
+  await tx.run(
+    `INSERT INTO search_index (rowid, heading, tags, text)
+     SELECT id, heading, tags, text FROM search_parts WHERE memoryKey = ? AND part = ?`,
+    key,
+    part,
+  );
+  return rows.map(([, , terms, variants]) => terms + variants).join("");
+}
+
+function partsOnlyIn(parts: Parts, others: Parts): number[] {
+  const differs = (part: number) =>
+    JSON.stringify(parts.get(part)) !== JSON.stringify(others.get(part));
+  return [...parts.keys()].filter((part) => parts.get(part)?.length && differs(part));
+}
+
+/** Rewrites only the parts that differ, since taking words out of the index is the costly step. */
+async function replaceParts(tx: Transaction, indexed: Parts, wanted: Wanted): Promise<void> {
+  let removed = "";
+  let added = "";
+  for (const part of partsOnlyIn(indexed, wanted.parts)) {
+    removed += await removePart(tx, wanted.key, part);
+  }
+  for (const part of partsOnlyIn(wanted.parts, indexed)) added += await addPart(tx, wanted, part);
+  if (removed === "") return;
+
+  const kept = new Set(added.split(" "));
+  const gone = [...new Set(removed.split(" "))].filter((term) => !kept.has(term));
+  if (gone.length > 0) await scrubPageKeys(tx, gone);
+}
 
 /** Makes the index agree with the memory's rows. */
-export async function reindexMemory(_tx: Transaction, _memoryId: string): Promise<void> {}
+export async function reindexMemory(tx: Transaction, memoryId: string): Promise<void> {
+  const wanted = await readParts(tx, memoryId);
+  if (wanted) await replaceParts(tx, await readIndexedParts(tx, wanted.key), wanted);
+}
 
-/** Indexes sentences that were just appended to a transcript. */
+/** The same where only tags have changed; it reads none of the memory's text. */
+export async function reindexTags(tx: Transaction, memoryId: string): Promise<void> {
+  const wanted = await readTagPart(tx, memoryId);
+  if (!wanted) return;
+  await replaceParts(tx, await readIndexedParts(tx, wanted.key, TAG_PART, TAG_PART), wanted);
+}
+
+/** Indexes sentences that were just appended to a transcript, rewriting its last part at most. */
 export async function indexSentences(
-  _tx: Transaction,
-  _memoryId: string,
-  _sentences: TranscriptSegment[],
-): Promise<void> {}
+  tx: Transaction,
+  memoryId: string,
+  sentences: TranscriptSegment[],
+): Promise<void> {
+  if (sentences.length === 0) return;
+  const last = await tx.first<{ key: number; part: number; segment: number | null }>(
+    `SELECT memoryKey AS key, part, segment FROM search_rows
+     WHERE memoryKey = (SELECT key FROM memories WHERE id = ?) AND part % 2 = 1
+     ORDER BY part DESC, line DESC LIMIT 1`,
+    memoryId,
+  );
+  // The first sentences take the place of the main text.
+  if (last?.segment !== sentences[0].position - 1) return reindexMemory(tx, memoryId);
+
+  const { key, part } = last;
+  const indexed = await readIndexedParts(tx, key, part, part);
+  const passages = [...indexed.values(), sentences.map(spoken)].flat();
+  await replaceParts(tx, indexed, { key, parts: packParts(part, passages) });
+}
 
 /** Call it while the memory's rows still exist. */
-export async function unindexMemory(_tx: Transaction, _memoryId: string): Promise<void> {}
+export async function unindexMemory(tx: Transaction, memoryId: string): Promise<void> {
+  const row = await tx.first<{ key: number }>("SELECT key FROM memories WHERE id = ?", memoryId);
+  if (row)
+    await replaceParts(tx, await readIndexedParts(tx, row.key), { ...row, parts: new Map() });
+}

@@ -1,1 +1,42 @@
-export const SEARCH = ``;
+export const SEARCH = `
+  -- A sentence, line, title, file name or tag. "content" is as the owner reads it, "terms" is that
+  -- folded, and "variants" holds the other spellings that find it. "segment" is a transcript position.
+  CREATE TABLE search_rows (
+    memoryKey INTEGER NOT NULL REFERENCES memories (key) ON DELETE CASCADE,
+    part INTEGER NOT NULL CHECK (part < 1 << 16),
+    line INTEGER NOT NULL,
+    field TEXT NOT NULL
+      CHECK (field IN ('title', 'name', 'tag', 'body', 'ocr', 'transcript', 'pdf')),
+    segment INTEGER,
+    terms TEXT NOT NULL,
+    variants TEXT NOT NULL,
+    content TEXT NOT NULL,
+    PRIMARY KEY (memoryKey, part, line)
+  ) WITHOUT ROWID;
+
+  -- The rows of one part are ranked together, as one document.
+  CREATE VIEW search_parts AS SELECT memoryKey, part, (memoryKey << 16) + part AS id,
+    concat(
+      group_concat(terms, '' ORDER BY line) FILTER (WHERE field IN ('title', 'name')),
+      group_concat(variants, '' ORDER BY line) FILTER (WHERE field IN ('title', 'name'))
+    ) AS heading,
+    group_concat(terms || variants, '' ORDER BY line) FILTER (WHERE field = 'tag') AS tags,
+    concat(
+      group_concat(terms, '' ORDER BY line) FILTER (WHERE field NOT IN ('title', 'name', 'tag')),
+      group_concat(variants, '' ORDER BY line) FILTER (WHERE field NOT IN ('title', 'name', 'tag'))
+    ) AS text
+  FROM search_rows GROUP BY memoryKey, part;
+
+  -- Terms arrive already cut and folded, so the tokenizer splits at spaces and nowhere else.
+  CREATE VIRTUAL TABLE search_index USING fts5 (
+    heading, tags, text, content = '', prefix = '1 2 3',
+    tokenize = "unicode61 remove_diacritics 2 categories 'L* M* N* P* S* C*'"
+  );
+  INSERT INTO search_index (search_index, rank) VALUES ('secure-delete', 1);
+  CREATE VIRTUAL TABLE search_vocabulary USING fts5vocab (search_index, instance);
+
+  CREATE TRIGGER unindex_memory BEFORE DELETE ON memories BEGIN
+    INSERT INTO search_index (search_index, rowid, heading, tags, text)
+    SELECT 'delete', id, heading, tags, text FROM search_parts WHERE memoryKey = old.key;
+  END;
+`;

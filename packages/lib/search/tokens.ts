@@ -1,0 +1,100 @@
+import type { TextRange } from "@/packages/types/model";
+
+import { fold, isAscii, JOINER } from "./fold";
+
+/** A term, with its place in the folded text. */
+export interface Token extends TextRange {
+  term: string;
+}
+
+/** A term that no text folds to. It keeps a phrase from matching across the place where it stands. */
+export const GAP = "|";
+
+/** Thai, Lao, Myanmar, Khmer, kana and Chinese characters, as ranges of a character class. */
+export const UNSPACED_SCRIPTS =
+  "\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3005-\\u3007\\u3040-\\u30ff\\u3400-\\u9fff\\u{20000}-\\u{3ffff}";
+
+// Folding has taken Hangul apart, so a syllable that is still being typed is a prefix of the whole one.
+const JAMO = "\\u1100-\\u11ff";
+const SYLLABLE = `[\\u1100-\\u115f][\\u1160-\\u11ff]*|[${JAMO}]`;
+const LETTER = "[\\p{L}\\p{M}\\p{N}]";
+const FLAG = "[\\u{1f1e6}-\\u{1f1ff}]{2}";
+
+const ASCII_TOKEN = /[a-z0-9]+/g;
+const ANY_TOKEN = new RegExp(
+  `(?:[a-z0-9]|(?![\\0-\\x7f${UNSPACED_SCRIPTS}${JAMO}])${LETTER})+|(${SYLLABLE}|${LETTER})|${FLAG}|\\p{So}|[\\u{1f300}-\\u{1faff}]`,
+  "gu",
+);
+
+// Arabic and Hebrew write "the", "and" and some prepositions as the first letters of the next word.
+const CLITICS = [
+  /^[\u0648\u0641]?(?:[\u0628\u0643]?\u0627\u0644|\u0644\u0644)(?=..)/,
+  /^[\u0648\u0641]?[\u0628\u0643]?(?=\u0627\u0644..)/,
+  /^[\u0648\u05d5](?=...)/,
+  /^\u05d5?[\u05d1\u05d4\u05dc](?=...)/,
+];
+const MAY_HAVE_VARIANTS = /[-\u05d0-\u064a]/;
+const JOINED_DIGITS = /^\d-\d$/;
+
+/**
+ * Cuts folded text into words and emoji. A script with no spaces between its words gives a token
+ * for each character, so that a word is a phrase of them, and a gap where the run ends.
+ */
+export function tokenize(folded: string): Token[] {
+  const tokens: Token[] = [];
+  const pattern = isAscii(folded) ? ASCII_TOKEN : ANY_TOKEN;
+  let runEnd: number | null = null;
+  for (let match = pattern.exec(folded); match; match = pattern.exec(folded)) {
+    const isUnspaced = match[1] !== undefined;
+    if (runEnd !== null) {
+      const between = folded.slice(runEnd, match.index);
+      const goesOn = isUnspaced && (between === "" || between === JOINER);
+      if (!goesOn) tokens.push({ term: GAP, start: runEnd, end: runEnd });
+    }
+    tokens.push({ term: match[0], start: match.index, end: pattern.lastIndex });
+    runEnd = isUnspaced ? pattern.lastIndex : null;
+  }
+  if (runEnd !== null) tokens.push({ term: GAP, start: runEnd, end: runEnd });
+  return tokens;
+}
+
+/** The same tokens with "wi-fi" and "don't" closed up. Numbers stay apart: 2-3 is not 23. */
+export function closeUp(folded: string, tokens: Token[]): Token[] {
+  const closed: Token[] = [];
+  tokens.forEach((token, at) => {
+    const before = closed.at(-1);
+    const isJoined =
+      before?.end === token.start - 1 &&
+      folded[before.end] === JOINER &&
+      !JOINED_DIGITS.test(folded.slice(before.end - 1, token.start + 1)) &&
+      tokenize(tokens[at - 1].term + token.term)[0].term === tokens[at - 1].term + token.term;
+    if (!isJoined) return void closed.push(token);
+    closed[closed.length - 1] = { ...before, term: before.term + token.term, end: token.end };
+  });
+  return closed;
+}
+
+/** The other spellings under which these words are found. */
+export function variantsOf(folded: string, tokens: Token[]): Token[] {
+  if (!MAY_HAVE_VARIANTS.test(folded)) return [];
+  const written = new Set(tokens);
+  const variants = closeUp(folded, tokens).filter((token) => !written.has(token));
+  for (const token of tokens) {
+    if (!MAY_HAVE_VARIANTS.test(token.term)) continue;
+    for (const term of new Set(CLITICS.map((clitic) => token.term.replace(clitic, "")))) {
+      if (term !== token.term) variants.push({ ...token, term });
+    }
+  }
+  return variants;
+}
+
+/** A text as the index holds it. Every term has a space on each side, so `instr` can find one too. */
+export function toTerms(text: string): { terms: string; variants: string } {
+  const folded = fold(text);
+  if (isAscii(folded) && !folded.includes(JOINER)) {
+    return { terms: ` ${folded.match(ASCII_TOKEN)?.join(" ") ?? ""} `, variants: "" };
+  }
+  const tokens = tokenize(folded);
+  const variants = variantsOf(folded, tokens).map(({ term }) => ` ${GAP} ${term} `);
+  return { terms: ` ${tokens.map(({ term }) => term).join(" ")} `, variants: variants.join("") };
+}
