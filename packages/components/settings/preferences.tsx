@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { chooseLanguage } from "@/packages/hooks/choose-language";
+import { useActiveModel } from "@/packages/hooks/use-models";
 import { useScreens } from "@/packages/hooks/use-screens";
 import { languageName } from "@/packages/lib/text/format";
 import type { Settings } from "@/packages/types/model";
@@ -16,6 +17,7 @@ interface Props {
 
 export function Preferences({ settings, onChange }: Props): ReactNode {
   const screens = useScreens();
+  const activeModel = useActiveModel();
 
   async function pickSpeechLanguage(): Promise<void> {
     const chosen = await chooseLanguage("Speech language", settings.speechLanguage);
@@ -58,7 +60,7 @@ export function Preferences({ settings, onChange }: Props): ReactNode {
           label="Models"
           icon="auto-awesome"
           tone="ai"
-          value="None"
+          value={activeModel === null ? "None yet" : (activeModel?.name ?? "")}
           onPress={() => screens.navigate("Models")}
         />
         <LinkRow

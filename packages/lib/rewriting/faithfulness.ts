@@ -1,0 +1,58 @@
+import { sentenceRanges } from "../text/sentences";
+import { countShared, traceWords, wordsOf } from "./words";
+
+const QUESTION_MARK = /[?？؟]/;
+const QUESTION_OPENERS = new Set(
+  wordsOf(
+    `how what what's when where where's which who who's whose why
+     is are was were do does did can could should would will has have`,
+  ),
+);
+
+/** A question that comes back as a statement has been answered. */
+function answersIt(source: string, polished: string): boolean {
+  if (QUESTION_MARK.test(polished)) return false;
+  if (QUESTION_MARK.test(source.slice(-1))) return true;
+  // "Did the laundry" and "what a day" only look like questions, and keep their order of words.
+  const [first, second] = wordsOf(source);
+  const words = wordsOf(polished);
+  const keepsOrder = words[0] === first || words.join(" ").includes(`${first} ${second}`);
+  return QUESTION_OPENERS.has(first) && !keepsOrder;
+}
+
+function addsSentence(source: string, polished: string): boolean {
+  const sentences = sentenceRanges(polished).map(({ start, end }) =>
+    wordsOf(polished.slice(start, end)),
+  );
+  if (sentences.length <= sentenceRanges(source).length) return false;
+  const isTraced = traceWords(sentences.flat(), wordsOf(source));
+  return sentences.some(
+    ({ length }) => isTraced.splice(0, length).filter(Boolean).length < length / 3,
+  );
+}
+
+/** A short line may change by a few words, a long one by about a third. */
+function changesTooMuch(source: string, polished: string): boolean {
+  const [before, after] = [wordsOf(source), wordsOf(polished)];
+  const changed = Math.max(before.length, after.length) - countShared(after, before);
+  return changed > 3 + before.length / 3;
+}
+
+/** Whether each polished line still says what its source did, as far as words can tell. */
+export function isFaithfulPolish(source: string[], polished: string[]): boolean {
+  const before = source.flatMap(wordsOf);
+  if (countShared(polished.flatMap(wordsOf), before) < before.length / 2) return false;
+  const faults = [answersIt, addsSentence, changesTooMuch];
+  return !source.some((line, at) => faults.some((fault) => fault(line, polished[at])));
+}
+
+// A Chinese, Japanese or Korean character says about as much as three letters.
+const bulkOf = (text: string) => text.replace(/[\u3040-\u9fff\uac00-\ud7af]/g, "...").length;
+
+/** No words can be compared across languages, but a summary or an essay shows in its length. */
+export function isLikelyTranslation(source: string[], translated: string[]): boolean {
+  return source.every((line, at) => {
+    const bulks = [bulkOf(line), bulkOf(translated[at])];
+    return Math.max(...bulks) <= 30 + 2.5 * Math.min(...bulks);
+  });
+}
