@@ -1,41 +1,71 @@
-import { forceCenter, forceLink, forceManyBody, forceSimulation } from "d3-force";
-import type { SimulationNodeDatum } from "d3-force";
-
+import { drag, sendBack } from "./drag";
+import type { Grid } from "./grid";
+import type { Scene } from "./scene";
+import { gridWithout } from "./seating";
+import { settle } from "./settle";
+import type { Steps } from "./steps";
 import type { Layout, LayoutGraph, Placement } from "./types";
+
+const MORE_LINKS_THAN_ANY = 2 ** 31 - 1;
 
 /** Does no heavy work itself. With every node placed already, nothing moves. */
 export function createLayout(graph: LayoutGraph, saved?: Placement): Layout {
-  const x = saved?.x.slice() ?? new Float64Array(graph.nodeCount).fill(NaN);
+  const { nodeCount } = graph;
+  const x = saved?.x.slice() ?? new Float64Array(nodeCount).fill(NaN);
   const y = saved?.y.slice() ?? x.slice();
-  const isPinned = saved?.isPinned.slice() ?? new Uint8Array(graph.nodeCount);
-  const nodes = Array.from(x, (_, node): SimulationNodeDatum => ({ x: x[node], y: y[node] }));
-  const links = Array.from(graph.sources, (source, at) => ({ source, target: graph.targets[at] }));
-  const simulation = forceSimulation(nodes)
-    .stop()
-    .force("link", forceLink(links))
-    .force("charge", forceManyBody())
-    .force("centre", forceCenter());
-  let ticksLeft = x.some(Number.isNaN) ? 120 : 0;
+  const isPinned = saved?.isPinned.slice() ?? new Uint8Array(nodeCount);
+  const settledLinks =
+    saved?.settledLinks?.slice() ?? new Int32Array(nodeCount).fill(MORE_LINKS_THAN_ANY);
+  const scene: Scene = {
+    graph,
+    x: x.slice(),
+    y: y.slice(),
+    isPinned,
+    settledLinks,
+    shown: { x, y },
+  };
+
+  let isDrawable = !x.includes(NaN);
+  let work: Steps | undefined = settle(scene);
+  let grid: Grid | undefined;
+  /** Nodes that the owner has held or released, and whose neighbours have yet to answer. */
+  const touched = new Set<number>();
+
+  function* answerTouches(): Steps {
+    grid ??= yield* gridWithout(scene, []);
+    for (const node of touched) {
+      touched.delete(node);
+      if (x[node] !== scene.x[node] || y[node] !== scene.y[node]) yield* drag(scene, grid, node);
+      if (!isPinned[node]) yield* sendBack(scene, grid, node);
+    }
+  }
+
   return {
     x,
     y,
     isPinned,
-    isDrawable: () => ticksLeft < 120,
-    advance() {
-      if (ticksLeft === 0) return false;
-      simulation.tick();
-      nodes.forEach((node, at) => ([x[at], y[at]] = [node.x ?? 0, node.y ?? 0]));
-      return --ticksLeft > 0;
+    settledLinks,
+    isDrawable: () => isDrawable,
+    advance(budgetMs) {
+      const deadline = performance.now() + budgetMs;
+      while (work || touched.size > 0) {
+        work ??= answerTouches();
+        const step = work.next();
+        if (step.done) work = undefined;
+        else if (step.value === "picture") return (isDrawable = true);
+        else if (performance.now() >= deadline) return true;
+      }
+      return false;
     },
-    hold(node, fx, fy) {
-      Object.assign(nodes[node], { fx, fy });
+    hold(node, heldX, heldY) {
+      x[node] = heldX;
+      y[node] = heldY;
       isPinned[node] = 1;
-      ticksLeft = 10;
+      touched.add(node);
     },
     release(node) {
-      Object.assign(nodes[node], { fx: null, fy: null });
+      if (isPinned[node]) touched.add(node);
       isPinned[node] = 0;
-      ticksLeft = 10;
     },
   };
 }
