@@ -1,0 +1,6 @@
+import { expose } from "comlink";
+
+import { createAnalyzer } from "@/packages/lib/tagging/analyzer";
+import { englishEngine } from "@/packages/lib/tagging/english/engine";
+
+expose(createAnalyzer(englishEngine));
