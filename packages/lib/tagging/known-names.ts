@@ -18,18 +18,18 @@ export function possibleNames(text: string): string[] {
   });
 }
 
-/** Names in a text's opening that are the owner's tags, or that other memories have given a kind. */
+/** Names in a text's opening that are the owner's tags or other memories' names, by their usual kind. */
 export function readKnownNames(sql: Sql, memoryKey: number, text: string): Promise<Entity[]> {
-  // Where a name has several kinds, the later row counts: the kind that it was given first.
   return sql.all<Entity>(
-    `WITH possible AS (SELECT value FROM json_each(?2))
-     SELECT kind, name FROM (
-       SELECT 'topic' AS kind, name, NULL AS age FROM tags WHERE name IN possible
+    `WITH possible AS (SELECT value FROM json_each(?2)), known AS (
+       SELECT 'topic' AS kind, name, name AS tagName, 1 AS uses FROM tags WHERE name IN possible
          AND EXISTS (SELECT 1 FROM memory_tags WHERE tagKey = key AND origin = 'user')
        UNION ALL
-       SELECT kind, name, -key FROM entities WHERE tagName IN possible AND kind != 'topic'
-         AND EXISTS (SELECT 1 FROM memory_entities WHERE entityKey = key AND memoryKey != ?1))
-     ORDER BY age`,
+       SELECT kind, name, tagName,
+         (SELECT count(*) FROM memory_entities WHERE entityKey = key AND memoryKey != ?1)
+       FROM entities WHERE tagName IN possible AND name != tagName)
+     SELECT kind, name FROM (
+       SELECT kind, name, max(uses * 2 + (kind != 'topic')) FROM known WHERE uses GROUP BY tagName)`,
     memoryKey,
     JSON.stringify([...new Set(possibleNames(text.slice(0, OPENING_CHARS)))]),
   );

@@ -30,11 +30,11 @@ function gatherNames({ names, nounCounts }: Sightings, known: Map<string, Entity
     candidates.set(key, candidate);
     candidate.count++;
     if (candidate.kind === "topic") candidate.kind = kind;
-    // One name keeps one kind throughout the notebook.
-    const knownKind = known.get(key)?.kind ?? "topic";
-    if (knownKind !== "topic") candidate.kind = knownKind;
     // Lists start each line with a capital, and a true name is not written in lower case nearby.
-    candidate.isName ||= !isGuess || knownKind !== "topic" || (!isListed && count === 0);
+    candidate.isName ||= !isGuess || (count === 0 && (!isListed || known.has(key)));
+  }
+  for (const [key, candidate] of candidates) {
+    if (candidate.kind === "topic") candidate.kind = known.get(key)?.kind ?? "topic";
   }
   return candidates;
 }

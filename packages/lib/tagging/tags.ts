@@ -6,7 +6,7 @@ import type { Core } from "../core";
 import type { Sql, Transaction } from "../db/database";
 import { Refusal } from "../errors";
 import { enqueueJob } from "../jobs/queue";
-import { reindexMemory } from "../search/indexing";
+import { reindexTags } from "../search/indexing";
 import { fitsInTag, spellAsTag, toTagName } from "./tag-name";
 
 export { toTagName };
@@ -99,7 +99,7 @@ export async function addTags(
       byNewId,
     );
   }
-  await reindexMemory(tx, memoryId);
+  await reindexTags(tx, memoryId);
   tx.touch("tags", memoryId);
 }
 
@@ -115,7 +115,7 @@ export async function unlinkTags(
     memoryId,
     JSON.stringify(names),
   );
-  await reindexMemory(tx, memoryId);
+  await reindexTags(tx, memoryId);
   tx.touch("tags", memoryId);
   tx.erases();
 }

@@ -31,7 +31,7 @@ export const PLACE_OPENERS = wordSet(`
 /** A name whose head is one of these is a place. */
 export const PLACE_HEADS = wordSet(`
   abbey airport alley arena ave avenue bakery bar bay beach blvd boulevard bridge building cafe café
-  canal canyon castle cathedral chapel church city close coast common county cove creek crescent
+  canal canyon castle cathedral chapel church city close coast common county court cove creek crescent
   desert diner district dock drive falls farm field fields forest garden gardens gate gorge green
   grill grove gulf hall harbor harbour heath heights highway hill hills hotel house inn island
   islands kingdom lake lane lido mall market meadow moor mountain mountains museum ocean palace park
@@ -43,7 +43,7 @@ export const PLACE_HEADS = wordSet(`
 export const ORGANIZATION_HEADS = wordSet(`
   academy administration agency airlines airways alliance archives army assembly associates
   association authority bank board books bureau center centers centre choir clinic club co college
-  commission committee company congress corp corporation corps council court department dept
+  commission committee company congress corp corporation corps council department dept
   division energy fc federation force foundation fund gallery gmbh group guild herald holdings
   hospital inc industries institute institutes institution insurance journal lab laboratory labs
   league library llc llp ltd ministry motors nations navy network news office orchestra

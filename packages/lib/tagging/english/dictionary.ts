@@ -53,6 +53,8 @@ const PARTS: Record<string, string | undefined> = {
   Conjunction: "CC",
   Preposition: "IN",
   Pronoun: "PRP",
+  TextValue: "CD",
+  Multiple: "CD",
   Unit: "SYM",
   Currency: "SYM",
 };
