@@ -65,6 +65,7 @@ export default {
     // Android 13 is the first whose on-device recogniser takes recorded audio.
     ["expo-build-properties", { android: { minSdkVersion: 33 } }],
     "./plugins/with-android-privacy",
+    "./plugins/with-llama-from-source",
   ],
   experiments: { reactCompiler: true },
 } satisfies ExpoConfig;

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { choose, type Option } from "@/packages/hooks/dialog";
 import { clearTimelineFilter } from "@/packages/hooks/timeline-filter";
 import { useImports, type ImportSource } from "@/packages/hooks/use-imports";
+import { useOpenRecorder } from "@/packages/hooks/use-recording";
 import { useScreens } from "@/packages/hooks/use-screens";
 import type { IconName } from "@/packages/types/icon";
 
@@ -25,13 +26,14 @@ const WAYS: (Option<Way> & { icon: IconName })[] = [
 
 function useCapture(): (way: Way | undefined) => void {
   const screens = useScreens();
+  const openRecorder = useOpenRecorder();
   const importFrom = useImports();
   return (way) => {
     if (!way) return;
     // A filter could hide the new memory, which would look like a failed save.
     clearTimelineFilter();
     if (way === "text") screens.navigate("Editor");
-    else if (way === "voice") screens.navigate("Recorder");
+    else if (way === "voice") openRecorder();
     else void importFrom(way);
   };
 }
