@@ -15,7 +15,7 @@ export async function deleteMemory(core: Core, memoryId: string): Promise<void> 
     tx.erases();
     return owned;
   });
-  if (!asset) return;
+  // A shared copy or the last export may hold it too.
   await core.device.files.remove(FOLDERS.shared);
-  await discardFiles(core, [asset.localPath, asset.thumbnailPath ?? asset.localPath]);
+  if (asset) await discardFiles(core, [asset.localPath, asset.thumbnailPath ?? asset.localPath]);
 }
