@@ -18,7 +18,7 @@ const VAGUE = `
   information info effort manner occasion regard respect term aspect factor means order course
   good bad best worst great little much many more most first last next whole own same today's
   hand head body sake behalf mine yours nature thanks thank please hello hi hey dear ok okay yes
-  yeah no oh ah um uh hmm wow ugh lol omg btw fyi asap tbc tbd etc ps p.s nb e.g i.e vs re`;
+  yeah no oh ah um uh hmm wow ugh god lol omg tbh imo idk btw fyi asap tbc tbd etc ps p.s nb e.g i.e vs re`;
 
 const MEASURES = `
   percent cent dollar euro pound penny pence kilo gram litre liter metre meter mile inch foot

@@ -1,4 +1,4 @@
-import { parseBlocks, parseSpans } from "../text/markdown";
+import { parseBlocks, parseSpans, type BlockKind } from "../text/markdown";
 import { sentenceRanges } from "../text/sentences";
 import { HASHTAG } from "./find-hashtags";
 
@@ -12,6 +12,9 @@ const PIECE_CHARS = 2000;
 const CUTS = ["\n", ". ", "。", " "];
 
 const ADDRESS = /:\/\/|www\.|@\w|\w\.(?:com|org|net|gov|edu|io|co|pdf|docx?|xlsx?|jpe?g|png)\b/i;
+const SPACES = /[ \u00A0\u202F]{2,}|[\u00A0\u202F]/g;
+const BRIEF_LINE = /^\S+(?: \S+){0,2}$/;
+const LIST_KINDS: BlockKind[] = ["task", "bullet", "numbered"];
 const LINK_TARGET = /\]\([^\s)]{0,500}\)/g;
 
 /** Cuts at a line, or failing that at a sentence or a word. */
@@ -35,7 +38,7 @@ function proseOf(line: string): string {
   const text = spans.map((span) => (span.style === "code" ? "," : span.text)).join("");
   const prose = text.includes("#") ? text.replace(HASHTAG, ",") : text;
   if (!ADDRESS.test(prose)) return prose;
-  return prose.replace(/\S+/g, (word) => (ADDRESS.test(word) ? "," : word));
+  return prose.replace(/[^\s<>"“”()]+/g, (word) => (ADDRESS.test(word) ? "," : word));
 }
 
 /** Capitals throughout, as on a receipt, say nothing of what is a name. */
@@ -43,9 +46,14 @@ const unshout = (text: string) => (text === text.toUpperCase() ? text.toLowerCas
 
 /** A piece's sentences without markup, code, hashtags or addresses. */
 export function sentencesOf(piece: string): Sentence[] {
-  return parseBlocks(piece.normalize("NFC").replaceAll("’", "'")).flatMap(({ kind, text }) => {
+  const blocks = parseBlocks(piece.normalize("NFC").replaceAll("’", "'").replace(SPACES, " "));
+  const isBrief = blocks.map(({ text }) => BRIEF_LINE.test(text.trim()));
+  return blocks.flatMap(({ kind, text }, at) => {
     const prose = proseOf(text);
-    const isListed = kind === "task" || kind === "bullet" || kind === "numbered";
+    // Brief lines in a row are a list too, but the first line of all may be a title.
+    const isListed =
+      LIST_KINDS.includes(kind) ||
+      (at > 0 && isBrief[at] && (isBrief[at - 1] || !!isBrief[at + 1]));
     return sentenceRanges(prose)
       .map(({ start, end }) => ({ text: unshout(prose.slice(start, end)), isListed }))
       .filter((sentence) => /[\p{L}\p{So}]/u.test(sentence.text));

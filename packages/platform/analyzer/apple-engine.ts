@@ -16,11 +16,13 @@ const TOO_SHORT_TO_TELL = /^[\s -~]{0,24}$/;
 function sortWords(words: TaggedWord[], language: string) {
   const names: Mention[] = [];
   const nouns: string[] = [];
+  // Without a model for the language, every word comes back as "OtherWord".
+  const hasModel = words.some(({ lemma }) => lemma !== "");
   words.forEach(({ text, tag, lemma }, at) => {
     const name = text.replace(/'s$/, "");
     const kind = KINDS[tag];
     // NLTagger takes a name that it has never met for a noun, but has no lemma for it.
-    const isUnknown = (tag === "Noun" || tag === "OtherWord") && !lemma;
+    const isUnknown = !lemma && (tag === "Noun" || (tag === "OtherWord" && hasModel));
     if (kind) {
       names.push({ kind, name, isGuess: false });
     } else if (language === ENGLISH && isUnknown && /^\p{Lu}\D+$/u.test(name)) {

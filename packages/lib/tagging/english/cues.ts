@@ -4,7 +4,8 @@ import { wordSet } from "../word-set";
 export const NEWER_NOUNS = wordSet(`
   app blog broadband data dataset download ebook email emoji gym hashtag inbox internet login media
   meetup newsletter password physio playlist podcast screenshot selfie smartphone sourdough
-  spreadsheet standup startup takeaway tram upload voicemail webinar webpage website wifi workflow`);
+  spreadsheet standup startup takeaway tram upload voicemail webinar webpage website wifi workflow
+  api atm ceo cv faq gps id med pdf sms tv url usb`);
 
 /** These stand before a person's name and are no part of it. */
 export const TITLES = wordSet(`
@@ -74,3 +75,19 @@ export const AFTER_PEOPLE = wordSet(`
   agreed agrees asked asks believes brought called came cooked emailed explained feels felt gave
   herself himself jr knew knows laughed likes loved loves mentioned phoned rang reckons replied said
   says showed sr suggested suggests texted thinks thought told wanted wants who writes wrote`);
+
+/** Words just after an organization. */
+export const AFTER_ORGANIZATIONS = wordSet(`
+  account announced announces board customers employee employees executive executives headquarters
+  leader leaders leadership member members official officials shareholders shares spokesman
+  spokesperson spokeswoman staff stock`);
+
+/** With "at", "for" or "of" between, words before an organization. */
+export const JOBS = wordSet(`
+  analyst career ceo chairman director employee employees engineer founder internship interview job
+  manager member members spokesman spokesperson worked working works`);
+
+/** What a place is called beside its name: "the village of Odeceixe", "the Minho region". */
+export const AREAS = wordSet(`
+  airport area beach border capital city coast district east island neighborhood neighbourhood north
+  outskirts province region residents south station streets suburb town valley village west`);

@@ -1,12 +1,11 @@
 import { detect } from "tinyld/light";
 
 import { UNKNOWN_LANGUAGE } from "@/packages/constants/languages";
-import type { LanguageEngine, Mention, SentenceReading } from "@/packages/types/analyzer";
+import type { LanguageEngine, SentenceReading } from "@/packages/types/analyzer";
 
 import { ENGLISH } from "../analyzer";
 import { feelingOf } from "../feeling";
-import { findNameSpans, isTitleCase } from "./name-spans";
-import { readName } from "./names";
+import { findNames } from "./names";
 import { nounAt } from "./nouns";
 import { isOrdinary, wordsOf } from "./words";
 
@@ -14,7 +13,8 @@ const SAMPLE_CHARS = 400;
 // Shares of a text's words that are in the dictionary. Between the two, letter patterns decide.
 const SURELY_ENGLISH = 0.75;
 const SURELY_NOT_ENGLISH = 0.4;
-const FEW_WORDS = 3;
+const FEW_WORDS = 4;
+const OTHER_SCRIPT = /(?![A-\u024F])\p{L}/u;
 
 function languageOf(text: string): string | null {
   const sample = text.slice(0, SAMPLE_CHARS);
@@ -26,21 +26,17 @@ function languageOf(text: string): string | null {
   const known = words.filter((word) => isOrdinary(word) || word.classes.length > 0);
   const share = known.length / words.length;
   if (share >= SURELY_ENGLISH) return ENGLISH;
-  if (share < SURELY_NOT_ENGLISH) return UNKNOWN_LANGUAGE;
-  return words.length <= FEW_WORDS ? null : detect(sample) || null;
+  // A shopping list has few words that any dictionary holds.
+  const mayBeJotting = words.length === 1 || known.some(({ key }) => key.length > 2);
+  if (words.length <= FEW_WORDS && mayBeJotting && !OTHER_SCRIPT.test(sample)) return null;
+  return share < SURELY_NOT_ENGLISH ? UNKNOWN_LANGUAGE : detect(sample) || null;
 }
 
 function readEnglish(sentence: string): SentenceReading {
   const words = wordsOf(sentence);
-  const inTitle = isTitleCase(words);
+  const names = findNames(words);
   const nouns = words.map((_, at) => nounAt(words, at));
-  const names: Mention[] = [];
-  for (const span of findNameSpans(words, inTitle)) {
-    const name = readName(words, span, inTitle);
-    if (!name) continue;
-    names.push(name);
-    nouns.fill(undefined, span.from, span.to);
-  }
+  for (const { from, to } of names) nouns.fill(undefined, from, to);
   return {
     names,
     nouns: nouns.filter((noun) => noun !== undefined),

@@ -1,4 +1,5 @@
 import {
+  JOURNEYS,
   ORGANIZATION_HEADS,
   PARTICLES,
   PLACE_HEADS,
@@ -6,7 +7,7 @@ import {
   RELATIVES,
   TITLES,
 } from "./cues";
-import { isUsuallyProper, kindOfName, lookUp } from "./dictionary";
+import { kindOfName, lookUp, usualPartOf } from "./dictionary";
 import {
   isAcronym,
   isFunctionWord,
@@ -29,9 +30,11 @@ const LONGEST_KNOWN_NAME = 3;
 // Shorter words in lower case are more often slips or slang than the names that they spell.
 const SHORTEST_LOWER_CASE_NAME = 4;
 
-export const keyOf = (words: Word[]): string => words.map(({ key }) => key).join(" ");
+const isUsuallyProper = ({ text }: Word) => usualPartOf(text) === "NNP";
 
 const isHead = ({ key }: Word) => PLACE_HEADS.has(key) || ORGANIZATION_HEADS.has(key);
+
+const leadsName = (word: Word) => isInitial(word) || TITLES.has(word.key) || word.key === "st";
 
 /** In a Title Written Like This, a capital marks nothing. */
 export function isTitleCase(words: Word[]): boolean {
@@ -40,7 +43,6 @@ export function isTitleCase(words: Word[]): boolean {
 
 /** Dates, numbers, "I" and "The" are capitalised or stand among capitals without being names. */
 function isNeverName(word: Word): boolean {
-  if (word.text === "US") return false;
   if (word.classes.some((name) => CALENDAR.includes(name))) return true;
   return /^\d|\d\d|^.\d$/.test(word.key) || (isFunctionWord(word) && !word.kind);
 }
@@ -52,36 +54,47 @@ function knownLengthAt(words: Word[], at: number): number {
   for (let taken = 1; taken < LONGEST_KNOWN_NAME && words[at + taken]?.gap === " "; taken++) {
     key += ` ${words[at + taken].key}`;
     const kind = kindOfName(key);
-    if (kind === "place" || (kind && words[at + taken].isCapitalised)) length = taken + 1;
+    if (kind && (kind === "place" || words[at + taken].isCapitalised || !isOrdinary(words[at]))) {
+      length = taken + 1;
+    }
   }
   return length;
+}
+
+/** Whether capitalised words run from here to one such as "Market" or "Bank". */
+function leadsToHead(words: Word[], at: number): boolean {
+  const following = words.slice(at + 1, at + 1 + LONGEST_KNOWN_NAME);
+  const end = following.find(
+    (word) => word.gap !== " " || !word.isCapitalised || isFunctionWord(word) || isHead(word),
+  );
+  return end?.gap === " " && end.isCapitalised && isHead(end);
 }
 
 /** For a word whose capital proves nothing: is it a name all the same? */
 function standsAsName(words: Word[], at: number, inTitle: boolean): boolean {
   const word = words[at];
   const next = wordAfter(words, at);
-  if (TITLES.has(word.key) || RELATIVES.has(word.key) || isInitial(word)) return true;
+  if (leadsName(word) || RELATIVES.has(word.key)) return true;
   if (!isOrdinary(word)) {
-    if (word.kind || isAcronym(word) || isUsuallyProper(word.text)) return true;
+    if (word.kind || isAcronym(word) || isUsuallyProper(word)) return true;
     return !looksInflected(word) && !word.key.split("-").some((part) => isOrdinary(lookUp(part)));
   }
   if (next?.isCapitalised && !isNeverName(next)) {
     if (PLACE_OPENERS.has(word.key)) return true;
     if (word.kind === "person" && !isOrdinary(next)) return true;
-    const last = words.slice(at + 1, at + 4).find((later) => !later.isCapitalised || isHead(later));
-    if (!inTitle && isUsuallyProper(word.text) && last?.isCapitalised)
-      return word.parts[0] !== "VB";
+    if (!inTitle && isUsuallyProper(word) && leadsToHead(words, at)) return word.parts[0] !== "VB";
   }
   // "Mark called" and "Rose's", but not "Mark the date" or "Rose bushes".
-  if (!word.kind || !isUsuallyProper(word.text)) return false;
+  if (!word.kind || !isUsuallyProper(word)) return false;
   return word.ending !== "" || (next ? VERB_AFTER_SUBJECT.test(next.parts[0]) : at === 0);
 }
 
 function startsName(words: Word[], at: number, inTitle: boolean): boolean {
   const word = words[at];
   if (!word.isCapitalised) {
-    return !!word.kind && !isOrdinary(word) && word.key.length >= SHORTEST_LOWER_CASE_NAME;
+    if (isOrdinary(word) || word.key.length < SHORTEST_LOWER_CASE_NAME) return false;
+    const isDestination = words[at - 1]?.key === "to" && JOURNEYS.has(words[at - 2]?.key);
+    return !!word.kind || (isDestination && /^\p{L}+$/u.test(word.key) && !looksInflected(word));
   }
   if (isNeverName(word)) return false;
   return word.opens || inTitle ? standsAsName(words, at, inTitle) : true;
@@ -91,22 +104,23 @@ function startsName(words: Word[], at: number, inTitle: boolean): boolean {
 function continuation(words: Word[], at: number, inTitle: boolean): number {
   const [last, word, next] = [words[at - 1], words.at(at), wordAfter(words, at)];
   if (!word) return 0;
-  const isShortened = isInitial(last) || TITLES.has(last.key) || last.key === "st";
+  const isShortened = leadsName(last);
   if (word.gap === " & ") return word.isCapitalised && !last.kind && !word.kind ? 1 : 0;
   if (word.gap !== " " && !(isShortened && /^\. ?$/.test(word.gap))) return 0;
   if (last.ending) return word.isCapitalised && isHead(word) ? 1 : 0;
 
   if (!word.isCapitalised) {
     if (!last.isCapitalised)
-      return last.kind === "person" && word.classes[0] === "LastName" ? 1 : 0;
+      return last.kind === "person" && word.kind === "person" && !isOrdinary(word) ? 1 : 0;
     const links = PARTICLES.has(word.key) || (word.key === "of" && isHead(last));
     return links && next?.isCapitalised && !isNeverName(next) ? 2 : 0;
   }
-  if (isInitial(word)) return words[at + 1]?.gap.startsWith(".") ? 1 : 0;
-  if (isNeverName(word)) return 0;
+  if (isInitial(word)) return next?.isCapitalised || words[at + 1]?.gap.startsWith(".") ? 1 : 0;
+  if (isNeverName(word) || (last.kind === "place" && word.kind === "place" && !isHead(word)))
+    return 0;
   if (!inTitle || !isOrdinary(word) || isHead(word) || isShortened) return 1;
-  const isSurname = last.kind === "person" && !next && isUsuallyProper(word.text);
-  return isSurname || PLACE_OPENERS.has(last.key) ? 1 : 0;
+  const isSurname = last.kind === "person" && !next && isUsuallyProper(word);
+  return isSurname || PLACE_OPENERS.has(last.key) || leadsToHead(words, at) ? 1 : 0;
 }
 
 /** The stretches of a sentence that are written like names. */

@@ -1,102 +1,89 @@
 import type { Mention } from "@/packages/types/analyzer";
 import type { EntityKind } from "@/packages/types/model";
 
-import {
-  AFTER_PEOPLE,
-  BEFORE_PEOPLE,
-  BEFORE_PLACES,
-  JOURNEYS,
-  ORGANIZATION_HEADS,
-  PLACE_HEADS,
-  PLACE_OPENERS,
-  RELATIVES,
-  TITLES,
-} from "./cues";
-import { kindOfName } from "./dictionary";
-import { keyOf, type Span } from "./name-spans";
-import {
-  isAcronym,
-  isDeterminer,
-  isInitial,
-  isOrdinary,
-  wordAfter,
-  wordBefore,
-  type Word,
-} from "./words";
+import { RELATIVES, TITLES } from "./cues";
+import { usualPartOf } from "./dictionary";
+import { kindOfSpan } from "./kinds";
+import { findNameSpans, isTitleCase, type Span } from "./name-spans";
+import { isAcronym, isDeterminer, isOrdinary, wordBefore, type Word } from "./words";
+
+type KindedSpan = Span & { kind: EntityKind };
 
 const LONGEST_NAME_WORDS = 6;
-
-/** What the name's own words say that it is. */
-function kindFromWords(name: Word[]): EntityKind | undefined {
-  const [first] = name;
-  if (name.length === 1) {
-    return first.text === "US"
-      ? "place"
-      : (first.kind ?? kindOfName(first.key.replaceAll(".", "")));
-  }
-  const known = kindOfName(keyOf(name));
-  if (known) return known;
-  const of = name.findIndex(({ key }) => key === "of");
-  const head = name[(of > 0 ? of : name.length) - 1];
-  if (first.kind === "person" && head.kind === "person") return "person";
-  if (ORGANIZATION_HEADS.has(head.key)) return "organization";
-  if (PLACE_HEADS.has(head.key) || PLACE_OPENERS.has(first.key)) return "place";
-  if (first.kind === "person" || head.kind === "person" || name.some(isInitial)) return "person";
-  return first.kind === "organization" ? first.kind : head.kind;
-}
-
-/** What the words around a name say that it is. */
-function kindFromContext(words: Word[], { from, to }: Span): EntityKind | undefined {
-  const before = wordBefore(words, from)?.key ?? "";
-  if (BEFORE_PLACES.has(before) && !words[to - 1].ending) return "place";
-  if (/^(?:to|from|at)$/.test(before) && JOURNEYS.has(words[from - 2]?.key)) return "place";
-  if (BEFORE_PEOPLE.has(before)) return "person";
-  return AFTER_PEOPLE.has(wordAfter(words, to - 1)?.key ?? "") ? "person" : undefined;
-}
-
-function kindOfUnlisted(words: Word[], span: Span, name: Word[]): EntityKind | undefined {
-  if (name.some(isAcronym)) return undefined;
-  const isFullName = name.length > 1 && !name.some(isOrdinary);
-  return kindFromContext(words, span) ?? (isFullName ? "person" : undefined);
-}
+const FIRST_NAME = /^(?:Male|Female|First)Name$/;
 
 /** A word alone that has its capital for another reason: "the Office", "so GOOD", "French". */
 function isPlainWord(word: Word, before: Word | undefined): boolean {
   if (word.key.length < 2 || TITLES.has(word.key) || word.classes.includes("Demonym")) return true;
-  if (word.text === "US") return false;
-  if (!isOrdinary(word) || (word.kind && word.kind !== "person")) return false;
-  return isDeterminer(before) || isAcronym(word) || (!word.kind && word.parts[0] !== "NN");
+  if (!word.kind && /(?:ish|ese)$/.test(word.key) && usualPartOf(word.text)) return true;
+  if (word.kind) return word.kind === "person" && isOrdinary(word) && isDeterminer(before);
+  if (!isOrdinary(word)) return /^(?:JJ|NNP?S)$/.test(usualPartOf(word.text));
+  return isDeterminer(before) || isAcronym(word) || word.parts[0] !== "NN";
+}
+
+/** Where a person's name starts in "Dr Ana Reis" or "Designer Ana Reis"; 0 if nothing leads it. */
+function startAfterTitle(name: Word[], kind: EntityKind | undefined): number {
+  const title = name.findLastIndex(({ key }) => TITLES.has(key));
+  const last = name[name.length - 1];
+  // "King Street" is named after someone; "Mr Street" is someone.
+  if (kind && kind !== "person" && isOrdinary(last)) {
+    return name[title]?.classes.includes("Abbreviation") ? title + 1 : 0;
+  }
+  if (title >= 0) return title + 1;
+  const start = name.findIndex((word) => word.kind || !isOrdinary(word) || word.key.length < 4);
+  return kind !== "place" && FIRST_NAME.test(name[start]?.classes[0]) ? start : 0;
+}
+
+function namesIn(words: Word[], span: Span): KindedSpan[] {
+  const { from, to } = span;
+  const name = words.slice(from, to);
+  const [first] = name;
+  if (name.length > LONGEST_NAME_WORDS) return [];
+  if (name.length === 1 && RELATIVES.has(first.key)) return [{ from, to, kind: "person" }];
+  if (name.length === 1 && isPlainWord(first, wordBefore(words, from))) return [];
+
+  const kind = kindOfSpan(words, span);
+  const start = startAfterTitle(name, kind);
+  if (start === name.length) return [];
+  if (start > 0) return [{ from: from + start, to, kind: "person" }];
+
+  // A note about "Lisbon Airport" or the "Lisbon Marathon" is about Lisbon too.
+  const isInCity =
+    first.classes[0] === "City" && name.length > 1 && name.slice(1).every(isOrdinary);
+  const whole: KindedSpan = { from, to, kind: kind ?? "topic" };
+  return isInCity && kind !== "organization" && kind !== "person"
+    ? [{ from, to: from + 1, kind: "place" }, whole]
+    : [whole];
+}
+
+/** Names in one list are of one kind: "Porto and Sintra". */
+function shareKinds(words: Word[], spans: KindedSpan[]): void {
+  for (let at = 1; at < spans.length; at++) {
+    const [left, right] = [spans[at - 1], spans[at]];
+    const between = words.slice(left.to, right.from).map(({ key }) => key);
+    if (!/^(?:,|and|or) $/.test(between.join() + words[right.from].gap)) continue;
+    const [unknown, known] = left.kind === "topic" ? [left, right] : [right, left];
+    if (unknown.kind === "topic" && !isOrdinary(words[unknown.from])) unknown.kind = known.kind;
+  }
 }
 
 function spell(name: Word[]): string {
-  return name
-    .map(({ text, gap, ending }, at) => {
-      const cased = name[0].isCapitalised ? text : text[0].toUpperCase() + text.slice(1);
-      return (at > 0 ? gap : "") + cased + (at < name.length - 1 ? ending : "");
-    })
-    .join("");
+  const spelled = name.map(({ text, gap, ending }, at) => {
+    const cased = name[0].isCapitalised ? text : text[0].toUpperCase() + text.slice(1);
+    const close = at < name.length - 1 ? ending : text.includes(".") ? "." : "";
+    return (at > 0 ? gap : "") + cased + close;
+  });
+  return spelled.join("");
 }
 
-/** The name in a span, if it holds one. */
-export function readName(words: Word[], span: Span, inTitle: boolean): Mention | undefined {
-  const whole = words.slice(span.from, span.to);
-  const [first] = whole;
-  const before = wordBefore(words, span.from);
-  if (whole.length > LONGEST_NAME_WORDS) return undefined;
-  if (whole.length === 1) {
-    if (RELATIVES.has(first.key)) return { kind: "person", name: first.text, isGuess: false };
-    if (isPlainWord(first, before)) return undefined;
-  }
-
-  const ownKind = kindFromWords(whole);
-  const titled = whole.slice(whole.findLastIndex(({ key }) => TITLES.has(key)) + 1);
-  if (titled.length === 0) return undefined;
-  const isNamedAfter = isOrdinary(whole[whole.length - 1]) && ownKind && ownKind !== "person";
-  if (titled.length < whole.length && !isNamedAfter) {
-    return { kind: "person", name: spell(titled), isGuess: false };
-  }
-
-  const kind = ownKind ?? kindOfUnlisted(words, span, whole);
-  const isGuess = whole.length === 1 && (first.opens || inTitle) && (!kind || isOrdinary(first));
-  return { kind: kind ?? "topic", name: spell(whole), isGuess };
+export function findNames(words: Word[]): (Mention & Span)[] {
+  const inTitle = isTitleCase(words);
+  const spans = findNameSpans(words, inTitle).flatMap((span) => namesIn(words, span));
+  shareKinds(words, spans);
+  return spans.map(({ from, to, kind }) => {
+    const first = words[from];
+    const doubts = [first.opens || inTitle, isOrdinary(first), kind === "topic"].filter(Boolean);
+    const isGuess = to - from === 1 && doubts.length > 1;
+    return { from, to, kind, name: spell(words.slice(from, to)), isGuess };
+  });
 }

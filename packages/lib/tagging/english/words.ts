@@ -20,8 +20,21 @@ const OPENING_MARK = /[:!?"“‘([|•*>–—…]|\s[-']|--|\.\.|[\u2600-\u27B
 const FUNCTION_PART = /^(?:CC|DT|EX|IN|MD|PDT|PRP|TO|UH|W)/;
 const INFLECTED = /..(?:ed|ing|ly|est|ous|ful|less|able|ish|ive|ize|ise)$/;
 
-export function wordsOf(sentence: string): Word[] {
+/** "US" is not "us", and what is left of "won't" is not "won". */
+function headwordOf(text: string, key: string, ending: string): string {
+  if (text === "US" || key === "u.s" || key === "u.s.a") return "usa";
+  return /^n/i.test(ending) ? "would" : key;
+}
+
+/** "Lisbon-Porto" and "Lisbon-based" hold a place; "Jean-Luc" is one word. */
+const partRoutes = (prose: string) =>
+  prose.replace(/\p{Lu}\p{Ll}{3,20}-(?!(?:up)?on-)/gu, (start) =>
+    lookUp(start.slice(0, -1).toLowerCase()).kind === "place" ? start.replace("-", ", ") : start,
+  );
+
+export function wordsOf(prose: string): Word[] {
   const words: Word[] = [];
+  const sentence = prose.includes("-") ? partRoutes(prose) : prose;
   let end = 0;
   for (const { 0: written, index } of sentence.matchAll(WORD)) {
     const gap = sentence.slice(end, index);
@@ -29,8 +42,7 @@ export function wordsOf(sentence: string): Word[] {
     const ending = written.includes("'") ? (ENDING.exec(written)?.[0] ?? "") : "";
     const text = written.slice(0, written.length - ending.length);
     const key = text.toLowerCase();
-    // What is left of "won't" or "don't" is not the word that it spells.
-    const { parts, classes, kind } = lookUp(/^n/i.test(ending) ? "would" : key);
+    const { parts, classes, kind } = lookUp(headwordOf(text, key, ending));
     const opens = words.length === 0 || (gap !== " " && OPENING_MARK.test(gap));
     words.push({
       parts,
@@ -58,7 +70,8 @@ export const isDeterminer = (word: Word | undefined): boolean =>
 /** Ends as verbs, adverbs and adjectives do, which is all there is to go on for an unknown word. */
 export const looksInflected = ({ key }: Word): boolean => INFLECTED.test(key);
 
-export const isInitial = ({ text }: Word): boolean => /^\p{Lu}$/u.test(text);
+export const isInitial = ({ text, kind }: Word): boolean =>
+  !kind && text !== "I" && /^(?:\p{Lu}\.)*\p{Lu}$/u.test(text);
 
 export const isAcronym = ({ text, isCapitalised }: Word): boolean =>
   isCapitalised && text.length > 1 && text === text.toUpperCase();
