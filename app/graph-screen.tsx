@@ -1,5 +1,25 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 
-export function GraphScreen(): ReactNode {
-  return null;
+import { Page, TabTitle } from "@/packages/components/ui/page";
+import { FailedState, LoadingState } from "@/packages/components/ui/states";
+import { useLive } from "@/packages/hooks/use-live";
+import type { TabRoutes } from "@/packages/types/routes";
+
+// Skia and d3 load at the first visit, not at launch. Suspense would hold the result back for 300 ms.
+const loadGraph = () => import("@/packages/components/graph/graph-page");
+
+export function GraphScreen({ route }: BottomTabScreenProps<TabRoutes, "Graph">): ReactNode {
+  const { value: loaded, error, reload } = useLive(loadGraph, { topics: [] });
+  if (loaded) return <loaded.GraphPage request={route.params} />;
+  return (
+    <Page inTabs>
+      <TabTitle title="Graph" />
+      {error ? (
+        <FailedState heading="Couldn’t open the graph" reason={error} onRetry={reload} />
+      ) : (
+        <LoadingState />
+      )}
+    </Page>
+  );
 }

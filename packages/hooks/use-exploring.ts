@@ -1,0 +1,91 @@
+import { useState } from "react";
+
+import type { Aim } from "@/packages/lib/graph/aim";
+import { createBackbone, type Backbone } from "@/packages/lib/graph/backbone";
+import {
+  applyFilter,
+  nodesAround,
+  openingFilter,
+  toggleKind,
+  withSelection,
+  type GraphFilter,
+  type Shown,
+} from "@/packages/lib/graph/filters";
+import type { Graph, NodeId, NodeKind } from "@/packages/lib/graph/model";
+
+export type Hops = 1 | 2;
+
+interface Focus {
+  id: NodeId;
+  title: string;
+  hops: Hops;
+}
+
+/** What the owner is looking at, and the ways to change it. */
+export interface Exploring {
+  filter: GraphFilter;
+  shown: Shown;
+  backbone: Backbone;
+  selected: number | undefined;
+  focus: Focus | undefined;
+  aim: { to: Aim };
+  select(id: NodeId | undefined, aim?: Aim): void;
+  setFocus(focus: Focus | undefined): void;
+  toggleKind(kind: NodeKind): void;
+  setMinLinks(minLinks: number): void;
+  reset(): void;
+}
+
+function useScope(graph: Graph, focus: Focus | undefined): Int32Array {
+  const centre = focus && graph.nodeById.get(focus.id);
+  return focus && centre !== undefined ? nodesAround(graph, centre, focus.hops) : graph.ranked;
+}
+
+export function useExploring(graph: Graph): Exploring {
+  const [selectedId, setSelectedId] = useState<NodeId>();
+  const [wantedFocus, setWantedFocus] = useState<Focus>();
+  const [aim, setAim] = useState<Exploring["aim"]>({ to: "fit" });
+  // A focus has a filter of its own, so leaving it brings the earlier view back.
+  const [wholeFilter, setWholeFilter] = useState<GraphFilter>();
+  const [focusFilter, setFocusFilter] = useState<GraphFilter>();
+
+  const scope = useScope(graph, wantedFocus);
+  const focus = scope === graph.ranked ? undefined : wantedFocus;
+  const selected = selectedId === undefined ? undefined : graph.nodeById.get(selectedId);
+  const filter = (focus ? focusFilter : wholeFilter) ?? openingFilter(graph, scope);
+  const filtered = applyFilter(graph, scope, filter);
+  const shown = withSelection(graph, filtered, selected);
+  const backbone = createBackbone(graph, shown);
+
+  function setFilter(next: GraphFilter): void {
+    (focus ? setFocusFilter : setWholeFilter)(next);
+    if (selected === undefined || applyFilter(graph, scope, next).isShown[selected]) return;
+    setSelectedId(undefined);
+  }
+
+  function setFocus(next: Focus | undefined): void {
+    setWantedFocus(next);
+    setFocusFilter(undefined);
+    setAim({ to: "fit" });
+  }
+
+  return {
+    filter,
+    shown,
+    backbone,
+    selected,
+    focus,
+    aim,
+    setFocus,
+    select(id, to = "visit") {
+      setSelectedId(id);
+      setAim({ to });
+    },
+    toggleKind: (kind) => setFilter(toggleKind(graph, scope, filter, kind)),
+    setMinLinks: (minLinks) => setFilter({ ...filter, minLinks }),
+    reset() {
+      setWholeFilter(undefined);
+      setFocus(undefined);
+    },
+  };
+}
