@@ -36,7 +36,8 @@ function isOwnOpening(lead: string, rest: string, source: string): boolean {
   if (OPENS_WITH_LABEL.test(source) && !OPENS_WITH_LABEL.test(rest)) return true;
   const words = wordsOf(lead);
   const opening = (text: string) => wordsOf(text).slice(0, words.length);
-  return countShared(words, opening(source)) > countShared(opening(rest), opening(source));
+  const shared = countShared(words, opening(source));
+  return shared === words.length || shared > countShared(opening(rest), opening(source));
 }
 
 function withoutPreamble(answer: string, source: string): string {

@@ -2,22 +2,23 @@ import { sentenceRanges } from "../text/sentences";
 import { countShared, traceWords, wordsOf } from "./words";
 
 const QUESTION_MARK = /[?？؟]/;
-const QUESTION_OPENERS = new Set(
-  wordsOf(
-    `how what what's when where where's which who who's whose why
-     is are was were do does did can could should would will has have`,
-  ),
-);
+const ASKING = "how|whats?|when|wheres?|which|whos?|whose|why";
+const HELPING = "is|are|was|were|do|does|did|can|could|should|would|will|has|have";
+const PRONOUN = "i|you|he|she|it|we|they";
+/** "How long do", "what is". */
+const INVERTED = new RegExp(`^(?:${ASKING})(?: (?!(?:${PRONOUN}) )\\w+)? (?:${HELPING}) `);
+const MAY_ASK = new RegExp(`^(${ASKING}|${HELPING}) \\S+`);
 
 /** A question that comes back as a statement has been answered. */
 function answersIt(source: string, polished: string): boolean {
   if (QUESTION_MARK.test(polished)) return false;
   if (QUESTION_MARK.test(source.slice(-1))) return true;
   // "Did the laundry" and "what a day" only look like questions, and keep their order of words.
-  const [first, second] = wordsOf(source);
-  const words = wordsOf(polished);
-  const keepsOrder = words[0] === first || words.join(" ").includes(`${first} ${second}`);
-  return QUESTION_OPENERS.has(first) && !keepsOrder;
+  const [before, after] = [source, polished].map((text) => wordsOf(text).join(" "));
+  const inverted = INVERTED.exec(before);
+  if (inverted) return !after.includes(inverted[0]);
+  const opening = MAY_ASK.exec(before);
+  return opening !== null && !after.includes(opening[0]) && !after.startsWith(opening[1]);
 }
 
 function addsSentence(source: string, polished: string): boolean {
