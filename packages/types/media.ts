@@ -1,3 +1,5 @@
+import type { ComponentType } from "react";
+
 /** A file elsewhere on the device. A picker may know nothing but its address, or be wrong. */
 export interface PickedFile {
   uri: string;
@@ -13,6 +15,8 @@ export interface Picker {
   fromCamera(): Promise<PickedFile[]>;
   fromLibrary(): Promise<PickedFile[]>;
   fromFiles(options: { multiple: boolean; mimeTypes?: string[] }): Promise<PickedFile[]>;
+  /** What was picked while Android, short of memory, had ended the app behind the camera. */
+  fromInterruption(): Promise<PickedFile[]>;
   /** Removes the copy that a picker made of this file, and never the owner's own. */
   release(picked: PickedFile): Promise<void>;
 }
@@ -23,10 +27,56 @@ export interface PictureSize {
   height: number;
 }
 
+/** A word, or a whole line where the engine knows no less. */
+export interface ReadPiece {
+  text: string;
+  /** From 0 to 1. */
+  confidence: number;
+}
+
+/** How an engine is to see a photo, once its EXIF orientation is applied. */
+export interface PhotoView {
+  /** Turned clockwise by this much, on a white ground that grows to hold it. */
+  degrees: number;
+  /** A larger photo is scaled down to this area. */
+  maxPixels: number;
+  /** Tells ink from paper region by region, where the engine has that choice. */
+  unevenLight: boolean;
+}
+
+/** The part of text recognition that differs by platform. */
+export interface TextEngine {
+  /** The confidence from which this engine is seldom wrong. */
+  sureFrom: number;
+  /** The square in the middle of the photo, as `side` rows of `side` grey levels. */
+  sketch(uri: string, side: number): Promise<Uint8Array>;
+  /** Lines in reading order; an empty one ends a paragraph. */
+  read(uri: string, view: PhotoView): Promise<ReadPiece[][]>;
+}
+
+export interface TextRecognizer {
+  recognize(uri: string): Promise<{ lang: string; text: string }>;
+}
+
+export type PdfReading = { text: string } | { obstacle: "locked" | "damaged" };
+
+export interface PdfViewProps {
+  /** Never that of a locked PDF, which would end the app on Android. */
+  uri: string;
+  /** For a cover: nothing scrolls. */
+  firstPageOnly?: boolean;
+  onError(): void;
+}
+
 export interface Media {
   picker: Picker;
   /** Stores a small JPEG at `path` and gives the full picture's size. Rejects what it cannot decode. */
   saveThumbnail(uri: string, of: "photo" | "video", path: string): Promise<PictureSize>;
-  /** Milliseconds of audio or video; null where the file does not say. Rejects what cannot play. */
+  /** Milliseconds of audio or video; null where the device cannot tell. Rejects what cannot play. */
   durationOf(uri: string): Promise<number | null>;
+  textEngine: TextEngine;
+  /** The text layer, with its lines as they are printed. */
+  readPdf(uri: string): Promise<PdfReading>;
+  /** Fills its parent with the pages. */
+  PdfView: ComponentType<PdfViewProps>;
 }

@@ -7,6 +7,8 @@ export interface FakeMedia extends Media {
   offer(name: string, content: Uint8Array | string, mimeType?: string): PickedFile;
   /** What every picker gives. */
   chosen: PickedFile[];
+  /** What every photo and PDF says. */
+  printedText: string;
 }
 
 export function createFakeMedia(files: FakeFiles): FakeMedia {
@@ -25,6 +27,7 @@ export function createFakeMedia(files: FakeFiles): FakeMedia {
       fromCamera: choose,
       fromLibrary: choose,
       fromFiles: choose,
+      fromInterruption: async () => [],
       release: async ({ uri }) =>
         void (uri.startsWith("file:///cache/") && files.outside.delete(uri)),
     },
@@ -33,6 +36,14 @@ export function createFakeMedia(files: FakeFiles): FakeMedia {
       return { width: 1200, height: 900 };
     },
     durationOf: async () => 10_000,
+    printedText: "Tide table for the north pier",
+    textEngine: {
+      sureFrom: 0.8,
+      sketch: async (_uri, side) => new Uint8Array(side * side),
+      read: async () => media.printedText.split("\n").map((text) => [{ text, confidence: 1 }]),
+    },
+    readPdf: async () => ({ text: media.printedText }),
+    PdfView: () => null,
   };
   return media;
 }

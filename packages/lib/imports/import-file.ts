@@ -1,64 +1,103 @@
 import { FOLDERS } from "@/packages/constants/folders";
 import { MAX_IMPORT_BYTES } from "@/packages/constants/limits";
 import type { PickedFile } from "@/packages/types/media";
-import type { FileStore } from "@/packages/types/storage";
 
-import { insertMediaMemory, localMoment, queueAutoTranscription } from "../capture/new-memory";
+import { insertMediaMemory, queueAutoTranscription } from "../capture/new-memory";
 import type { Core } from "../core";
-import { Refusal, STORAGE_FULL } from "../errors";
+import { explain, Refusal, STORAGE_FULL } from "../errors";
+import { enqueueJob } from "../jobs/queue";
 import { discardFiles, reserveFiles } from "../memories/loose-files";
-import { formatBytes } from "../text/format";
-import { kindOf } from "./file-kind";
+import { formatBytes, formatNumber } from "../text/format";
+import { PDF, readKind } from "./file-kind";
+import { inspect } from "./inspect";
 
-const HEAD_BYTES = 1024;
+const OCR_EFFORT_MS = 3000;
+const PDF_BYTES_PER_MS = 2000;
 
-async function checkRoom(files: FileStore, sizeBytes: number): Promise<void> {
-  if (sizeBytes > MAX_IMPORT_BYTES) {
-    throw new Refusal(`Files over ${formatBytes(MAX_IMPORT_BYTES)} can’t be imported.`);
-  }
-  if (sizeBytes > (await files.freeBytes())) throw new Refusal(STORAGE_FULL);
+function checkSize(sizeBytes: number): void {
+  if (sizeBytes <= MAX_IMPORT_BYTES) return;
+  throw new Refusal(`Files over ${formatBytes(MAX_IMPORT_BYTES)} are too large to keep.`);
 }
 
 /** Keeps an untouched copy of the file as a new memory, queues its reading, and gives its id. */
 export async function importFile(core: Core, picked: PickedFile): Promise<string> {
   const { files, media, system } = core.device;
-  const name = system.newId();
-  const arrivalPath = `${FOLDERS.media}/${name}-arriving`;
-  const thumbnailPath = `${FOLDERS.thumbnails}/${name}.jpg`;
+  const stem = system.newId();
+  const arrivalPath = `${FOLDERS.media}/${stem}-arriving`;
+  const thumbnailPath = `${FOLDERS.thumbnails}/${stem}.jpg`;
   const reserved = [arrivalPath, thumbnailPath];
   try {
-    await checkRoom(files, picked.sizeBytes ?? 0);
+    checkSize(picked.sizeBytes ?? 0);
+    if ((picked.sizeBytes ?? 0) > (await files.freeBytes())) throw new Refusal(STORAGE_FULL);
     await reserveFiles(core, reserved);
     await files.copyIn(picked.uri, arrivalPath);
     const sizeBytes = (await files.sizeOf(arrivalPath)) ?? 0;
-    const { type, mimeType, extension } = kindOf(
-      await files.read(arrivalPath, 0, HEAD_BYTES),
+    // Some of Android's providers give no size beforehand.
+    checkSize(sizeBytes);
+
+    const kind = await readKind(
+      (offset, length) => files.read(arrivalPath, offset, length),
+      sizeBytes,
       picked,
     );
-    const localPath = `${FOLDERS.media}/${name}${extension}`;
+    const localPath = `${FOLDERS.media}/${stem}${kind.extension && "."}${kind.extension}`;
     reserved.push(localPath);
     await reserveFiles(core, [localPath]);
     await files.move(arrivalPath, localPath);
 
-    const uri = await files.uriOf(localPath);
-    const isTimed = type === "audio" || type === "video";
-    const durationMs = isTimed ? await media.durationOf(uri).catch(() => null) : null;
-    const size =
-      type === "photo" || type === "video"
-        ? await media.saveThumbnail(uri, type, thumbnailPath).catch(() => null)
-        : null;
-    const asset = { localPath, originalName: picked.name, mimeType, sizeBytes, durationMs };
+    const { memory, asset } = await inspect(
+      core.device,
+      { ...kind, localPath, sizeBytes },
+      thumbnailPath,
+    );
     return await core.db.write(async (tx) => {
-      const memory = { type, ...localMoment(system) };
       const id = await insertMediaMemory(tx, memory, {
         ...asset,
-        ...(size && { ...size, thumbnailPath }),
+        originalName: picked.name || null,
       });
-      if (isTimed) await queueAutoTranscription(tx, system, id, durationMs);
+      if (memory.notice) return id;
+      if (kind.type === "photo") {
+        await enqueueJob(tx, id, { kind: "ocr", effort: OCR_EFFORT_MS });
+      } else if (kind.mimeType === PDF) {
+        await enqueueJob(tx, id, { kind: "pdf", effort: Math.ceil(sizeBytes / PDF_BYTES_PER_MS) });
+      } else if (kind.type !== "file") {
+        await queueAutoTranscription(tx, system, id, asset.durationMs ?? null);
+      }
       return id;
     });
   } finally {
-    // Whatever is left here goes at the next launch.
+    // Whatever this leaves behind goes at the next launch.
     await Promise.allSettled([discardFiles(core, reserved), media.picker.release(picked)]);
   }
+}
+
+export interface ImportOutcome {
+  memoryIds: string[];
+  /** What to tell the owner of the files that were not kept. */
+  complaint: string | null;
+}
+
+/** Imports one file after another. A file that fails does not stop the rest. */
+export async function importFiles(
+  core: Core,
+  files: PickedFile[],
+  onStart: (place: number) => void,
+): Promise<ImportOutcome> {
+  const memoryIds: string[] = [];
+  const failures: { name: string; reason: string }[] = [];
+  for (const [place, picked] of files.entries()) {
+    onStart(place);
+    try {
+      memoryIds.push(await importFile(core, picked));
+    } catch (error) {
+      failures.push({
+        name: picked.name ? `“${picked.name}”` : "the file",
+        reason: explain(error),
+      });
+    }
+  }
+  if (failures.length === 0) return { memoryIds, complaint: null };
+  const [{ name, reason }, ...others] = failures;
+  const more = others.length > 0 ? ` and ${formatNumber(others.length)} more` : "";
+  return { memoryIds, complaint: `Couldn’t import ${name}${more}. ${reason}` };
 }

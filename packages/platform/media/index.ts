@@ -1,38 +1,31 @@
-import { File, Paths } from "expo-file-system";
-import { ImageManipulator } from "expo-image-manipulator";
-import { createVideoPlayer } from "expo-video";
-import { getThumbnailAsync } from "expo-video-thumbnails";
+import { Platform } from "react-native";
 
+import { textRecognitionModule } from "@/modules/wrenkeep-engines/src/text-recognition";
+import { TESSERACT_SURE_FROM, tesseractSettings } from "@/packages/lib/imports/tesseract";
 import type { Media } from "@/packages/types/media";
 import type { FileStore } from "@/packages/types/storage";
 
-import { systemPickers } from "./pickers";
+import { readPdf } from "./pdf-text";
+import { PdfView } from "./pdf-view";
+import { savePhotoThumbnail, saveVideoThumbnail } from "./thumbnails";
+import { createTidyPicker } from "./tidy-picker";
+
+// Vision finds text before it reads it, and gives 0.3 to much Chinese and handwriting that it reads well.
+const VISION_SURE_FROM = 0.29;
 
 export function createPhoneMedia(files: FileStore): Media {
   return {
-    picker: {
-      ...systemPickers,
-      async release({ uri }) {
-        if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
-      },
+    picker: createTidyPicker(),
+    saveThumbnail: (uri, of, path) =>
+      (of === "photo" ? savePhotoThumbnail : saveVideoThumbnail)(files, uri, path),
+    durationOf: async () => null,
+    textEngine: {
+      sureFrom: Platform.OS === "ios" ? VISION_SURE_FROM : TESSERACT_SURE_FROM,
+      sketch: (uri, side) => textRecognitionModule.sketch(uri, side),
+      read: (uri, view) =>
+        textRecognitionModule.read(uri, view.degrees, view.maxPixels, tesseractSettings(view)),
     },
-    async saveThumbnail(uri, of, path) {
-      const source = of === "video" ? (await getThumbnailAsync(uri)).uri : uri;
-      const context = ImageManipulator.manipulate(source);
-      const { width, height } = await context.renderAsync();
-      const saved = await (await context.resize({ width: 256 }).renderAsync()).saveAsync();
-      await files.copyIn(saved.uri, path);
-      return { width, height };
-    },
-    durationOf(uri) {
-      const player = createVideoPlayer(uri);
-      return new Promise<number>((resolve, reject) => {
-        player.addListener("sourceLoad", ({ duration }) => resolve(Math.round(duration * 1000)));
-        player.addListener(
-          "statusChange",
-          ({ error }) => error && reject(new Error(error.message)),
-        );
-      }).finally(() => player.release());
-    },
+    readPdf,
+    PdfView,
   };
 }

@@ -12,11 +12,12 @@ const UNTOUCHED: ImagePicker.ImagePickerOptions = {
 };
 
 function toPickedFiles({ assets }: ImagePicker.ImagePickerResult): PickedFile[] {
-  return (assets ?? []).map(({ uri, fileName: name, mimeType, fileSize: sizeBytes }) => ({
+  return (assets ?? []).map(({ uri, fileName, mimeType, fileSize }) => ({
     uri,
-    name,
+    // Android names a new photo by a random id, which would be a poor title.
+    name: /^[\da-f-]{36}\./i.test(fileName ?? "") ? null : fileName,
     mimeType,
-    sizeBytes,
+    sizeBytes: fileSize,
   }));
 }
 
@@ -43,5 +44,9 @@ export const systemPickers: Omit<Picker, "release"> = {
       mimeType,
       sizeBytes: size,
     }));
+  },
+  async fromInterruption() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && "assets" in result ? toPickedFiles(result) : [];
   },
 };
