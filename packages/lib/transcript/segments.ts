@@ -1,9 +1,27 @@
-import type { TranscriptSegment } from "@/packages/types/model";
+import type { Sentence } from "@/packages/types/speech";
 
-import type { Transaction } from "../db/database";
-import { indexSentences } from "../search/indexing";
+import type { Sql, Transaction } from "../db/database";
+import { indexSentences, reindexMemory } from "../search/indexing";
 
-export type Sentence = Pick<TranscriptSegment, "startMs" | "endMs" | "text" | "confidence">;
+export type { Sentence };
+
+export function readSentences(sql: Sql, memoryId: string): Promise<Sentence[]> {
+  return sql.all(
+    `SELECT startMs, endMs, text, confidence FROM transcript_segments
+     WHERE memoryId = ? ORDER BY position`,
+    memoryId,
+  );
+}
+
+/** Drops the sentences of a transcription that was never finished. */
+export async function clearSentences(tx: Transaction, memoryId: string): Promise<void> {
+  if (!(await tx.first("SELECT 1 FROM transcript_segments WHERE memoryId = ? LIMIT 1", memoryId)))
+    return;
+  await tx.run("DELETE FROM transcript_segments WHERE memoryId = ?", memoryId);
+  await reindexMemory(tx, memoryId);
+  tx.touch("transcript", memoryId);
+  tx.erases();
+}
 
 export async function appendSentences(
   tx: Transaction,
