@@ -1,0 +1,49 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useRef, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { useFollowSpeech } from "@/packages/hooks/use-follow-speech";
+import type { Playback } from "@/packages/lib/transcript/playback";
+import type { Sentence } from "@/packages/types/speech";
+
+import { Button } from "../ui/button";
+import { SentenceRow } from "./sentence-row";
+
+interface Props {
+  sentences: Sentence[];
+  query: string;
+  playback: Playback;
+  header: ReactElement;
+  footer: ReactElement;
+}
+
+export function SentenceList({ sentences, query, playback, header, footer }: Props): ReactNode {
+  const list = useRef<FlashListRef<Sentence>>(null);
+  const { isAway, catchUp, onScroll } = useFollowSpeech(list, sentences, playback);
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={list}
+        testID="transcript"
+        data={sentences}
+        renderItem={({ index }) => <SentenceRow {...{ sentences, index, query, playback }} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        onLoad={() => catchUp({ animated: false })}
+        onScroll={onScroll}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+      />
+      {isAway && (
+        <Button
+          pill
+          label="Follow along"
+          icon="graphic-eq"
+          className="absolute top-1 self-center"
+          onPress={() => catchUp({ animated: true })}
+        />
+      )}
+    </View>
+  );
+}
