@@ -35,12 +35,10 @@ export function createFakeSpeech(files: FileStore): FakeSpeech {
   }
 
   const speech: FakeSpeech = {
+    // Short, since a sentence that ends later than a memo's stated length makes the memo longer.
     script: {
-      durationMs: 3000,
-      lines: [
-        { startMs: 0, endMs: 960, text: "Buy rope." },
-        { startMs: 1920, endMs: 2880, text: "Fix the gate." },
-      ],
+      durationMs: 200,
+      lines: [{ startMs: 0, endMs: 200, text: "Buy rope. Fix the gate." }],
     },
     languages: ["en"],
     measure: async (uri) => (await open(uri)).durationMs,
