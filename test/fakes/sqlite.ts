@@ -8,5 +8,7 @@ let loading: ReturnType<typeof loadSqlite> | undefined;
 export async function openSqlite(fileName: string) {
   const sqlite = await (loading ??= loadSqlite());
   const handle = new sqlite.oo1.DB(`/${fileName}`, "c");
-  return { ...wrapWasmDatabase(handle), sqlite, handle };
+  const freeFile = () =>
+    sqlite.capi.sqlite3_js_posix_create_file(`/${fileName}`, new Uint8Array(1));
+  return { ...wrapWasmDatabase(handle), sqlite, handle, freeFile };
 }
