@@ -24,7 +24,8 @@ expose(async (from: string, to: string): Promise<number> => {
   const decoderConfig = await track?.getDecoderConfig();
   if (!track || !decoderConfig) throw new Error("The recording holds no audio.");
 
-  const target = new StreamTarget(await (await fileHandle(to, true)).createWritable());
+  const file = await (await fileHandle(to, true)).createWritable();
+  const target = new StreamTarget(file, { chunked: true, chunkSize: 2 ** 20 });
   const output = new Output({ format: new OggOutputFormat(), target });
   const packets = new EncodedAudioPacketSource("opus");
   output.addAudioTrack(packets);

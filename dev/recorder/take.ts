@@ -4,10 +4,18 @@ import type { FileStore } from "@/packages/types/storage";
 
 const WRITE_EVERY_MS = 500;
 
+// A constant rate, so that a file's size tells its length.
+const ENCODING = {
+  mimeType: "audio/webm;codecs=opus",
+  audioBitsPerSecond: 48_000,
+  audioBitrateMode: "constant",
+};
+
 export const WEBM: Recorder["raw"] = {
   extension: "webm",
   mimeType: "audio/webm",
-  bytesPerSecond: 6000,
+  // Each packet of 60 ms has a header of 7 bytes.
+  bytesPerSecond: ENCODING.audioBitsPerSecond / 8 + 7 / 0.06,
 };
 
 function openLevelMeter(microphone: MediaStream) {
@@ -29,10 +37,7 @@ function openLevelMeter(microphone: MediaStream) {
 export function openTake(files: FileStore, microphone: MediaStream, request: TakeRequest): Take {
   const path = `${FOLDERS.recordings}/${crypto.randomUUID()}.${WEBM.extension}`;
   const levels = openLevelMeter(microphone);
-  const recorder = new MediaRecorder(microphone, {
-    mimeType: `${WEBM.mimeType};codecs=opus`,
-    audioBitsPerSecond: WEBM.bytesPerSecond * 8,
-  });
+  const recorder = new MediaRecorder(microphone, ENCODING);
   let isOpen = true;
   let earlierMs = 0;
   let resumedAt = 0;

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -21,9 +20,8 @@ export function RecordingBar(): ReactNode {
   const { recording } = useNotebook();
   const { phase } = useRecordingState();
   const screens = useScreens();
-  const isFocused = useIsFocused();
   useRecordingNews();
-  if (!isActive(phase) || !isFocused) return null;
+  if (!isActive(phase)) return null;
 
   async function stop(): Promise<void> {
     if (await recording.stop()) showToast("Voice memo saved");

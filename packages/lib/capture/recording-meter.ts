@@ -8,7 +8,7 @@ export const READ_EVERY_MS = 100;
 export const RECENT_LEVELS = 90;
 
 const QUIET_ROOM_DB = -55;
-const LOUD_VOICE_DB = -8;
+const LOUD_VOICE_DB = -13;
 const LEAST_METERED_SHARE = 0.9;
 // A busy device misses a few readings in a row; one with its screen off misses them all.
 const MAX_MISSED_READINGS = 20;
