@@ -3,6 +3,7 @@ import type { TranscriptSegment } from "@/packages/types/model";
 import type { Sql, Transaction } from "../db/database";
 import { scrubPageKeys } from "./page-keys";
 import {
+  LAST_PART,
   packParts,
   readParts,
   readTagPart,
@@ -12,8 +13,6 @@ import {
   type Wanted,
 } from "./passages";
 import { toTerms } from "./tokens";
-
-const LAST_PART = 0xffff;
 
 async function readIndexedParts(sql: Sql, key: number, from = 0, to = LAST_PART): Promise<Parts> {
   const rows = await sql.all<{ part: number; passages: string }>(

@@ -4,15 +4,18 @@ import type { Transaction } from "../db/database";
 const STALE_KEYS = `
   WITH RECURSIVE beginnings (bytes) AS (
     SELECT CAST(size.value || iif(size.value, substr(term.value, 1, size.value), term.value) AS BLOB)
-    FROM json_each(?) term, json_each('[0, 1, 2, 3]') size
+    FROM json_each(?) term, json_each('[0, 1, 2]') size
     UNION SELECT substr(bytes, 1, length(bytes) - 1) FROM beginnings WHERE length(bytes) > 2
+  ), segments (id) AS (
+    SELECT min(segid) FROM search_index_idx
+    UNION SELECT (SELECT min(segid) FROM search_index_idx WHERE segid > id) FROM segments
   ), suspects AS MATERIALIZED (
     SELECT segid, term AS stale, CAST(substr(term, 1, 1) AS INTEGER) AS size
-    FROM search_index_idx WHERE +term IN beginnings
+    FROM search_index_idx WHERE segid IN segments AND term IN beginnings
   ), successors AS MATERIALIZED (
     SELECT segid, stale, (
       SELECT CAST(size || iif(size, substr(term, 1, size), term) AS BLOB) FROM search_vocabulary
-      WHERE term >= CAST(substr(stale, 2) AS TEXT) AND length(term) >= size LIMIT 1) AS successor
+      WHERE term >= CAST(substr(stale, 2) AS TEXT) LIMIT 1) AS successor
     FROM suspects
   )
   SELECT segid, hex(stale) AS stale, hex(successor) AS successor,

@@ -16,11 +16,14 @@ export type Passage = [field: SearchField, segment: number | null, content: stri
 export type Parts = Map<number, Passage[]>;
 
 export const TAG_PART = 0;
-export const FIRST_MAIN_PART = 1;
+const FIRST_MAIN_PART = 1;
 const FIRST_VERSION_PART = 2;
+export const LAST_PART = 0xffff;
 
 // Nearly every memory fits in one part, and this bounds what a new sentence has to rewrite.
 const PART_CHARS = 6000;
+// A PDF's text never changes, and a book is deleted far sooner from a few large parts.
+const PDF_PART_CHARS = 60_000;
 const LONGEST_PASSAGE = 1000;
 
 const FIELDS: Record<RecognitionSource, SearchField> = {
@@ -56,9 +59,9 @@ export function spoken({ position, text }: Pick<TranscriptSegment, "position" | 
 export function packParts(first: number, passages: Passage[]): Parts {
   const parts: Parts = new Map();
   let filling: Passage[] = [];
-  let chars = PART_CHARS;
+  let chars = Infinity;
   for (const passage of passages) {
-    if (chars >= PART_CHARS) {
+    if (chars >= (passage[0] === "pdf" ? PDF_PART_CHARS : PART_CHARS)) {
       parts.set(first + parts.size * 2, (filling = []));
       chars = 0;
     }

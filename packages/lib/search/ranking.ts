@@ -59,8 +59,8 @@ async function rank(
 }
 
 /** The other memories that hold every clause somewhere, as a JSON array of keys, or null for none. */
-async function findScattered(sql: Sql, expressions: string[], found: Ranked[]) {
-  let keys = JSON.stringify(found.map(([key]) => key));
+async function findScattered(sql: Sql, expressions: string[], found: number[]) {
+  let keys = JSON.stringify(found);
   // The longest is likely the rarest, which keeps the list short from the start.
   for (const [at, expression] of [...expressions].sort((a, b) => b.length - a.length).entries()) {
     [{ keys }] = await sql.all<{ keys: string }>(
@@ -75,15 +75,25 @@ async function findScattered(sql: Sql, expressions: string[], found: Ranked[]) {
 }
 
 /**
- * The best memories, by match rank and then by recency. Those with every clause in one part come
- * before those that need several, such as one word in the text and another in a tag.
+ * The best memories: those with every clause in their title or file name, then in one part, then
+ * anywhere, such as one word in the text and another in a tag. Each tier goes by BM25, then recency.
  */
 export async function rankMemories(sql: Sql, clauses: Clause[]): Promise<Ranked[]> {
   const expressions = clauses.map(toExpression);
-  const together = await rank(sql, expressions.join(" AND "), null);
-  if (clauses.length === 1 || together.length === MAX_SEARCH_RESULTS) return together;
+  const everyClause = expressions.join(" AND ");
+  const found = new Map<number, Ranked>();
+  const hasRoom = () => found.size < MAX_SEARCH_RESULTS;
+  async function addTier(expression: string, keys: string | null = null): Promise<void> {
+    for (const ranked of await rank(sql, expression, keys)) {
+      if (hasRoom() && !found.has(ranked[0])) found.set(ranked[0], ranked);
+    }
+  }
 
-  const keys = await findScattered(sql, expressions, together);
-  const scattered = keys ? await rank(sql, expressions.join(" OR "), keys) : [];
-  return together.concat(scattered).slice(0, MAX_SEARCH_RESULTS);
+  await addTier(`heading: (${everyClause})`);
+  if (hasRoom()) await addTier(everyClause);
+  if (hasRoom() && clauses.length > 1) {
+    const scattered = await findScattered(sql, expressions, [...found.keys()]);
+    if (scattered) await addTier(expressions.join(" OR "), scattered);
+  }
+  return [...found.values()];
 }

@@ -4,7 +4,7 @@ import type { Core } from "../core";
 import type { Sql } from "../db/database";
 import { Refusal } from "../errors";
 import { readCards, type MemoryCard } from "../memories/cards";
-import type { SearchField } from "./passages";
+import { LAST_PART, type SearchField } from "./passages";
 import { parseQuery, type Clause } from "./query";
 import { rankMemories, type Ranked } from "./ranking";
 import { cutSnippet, type Snippet } from "./snippet";
@@ -27,14 +27,12 @@ export const SOURCE_LABELS: Record<SearchField, string> = {
   pdf: "File",
 };
 
-// How far from its best part a memory is read for its best sentence: two hours of speech each way.
-const NEARBY_PARTS = 40;
-
 type BestRow = [field: SearchField, content: string, startMs: number | null];
 
 /**
  * Each memory's row with the most clauses. Text beats a title, which the card shows anyway, and
  * both beat a tag; then whole words beat prefixes, and the main text beats other versions.
+ * A file may be a whole book, so only its best part is read.
  */
 async function readBestRows(sql: Sql, ranked: Ranked[], clauses: Clause[]): Promise<BestRow[]> {
   const parameters = [JSON.stringify(ranked)];
@@ -52,13 +50,14 @@ async function readBestRows(sql: Sql, ranked: Ranked[], clauses: Clause[]): Prom
 
   const statement = `
     SELECT json_group_array(json_array(field, content, (
-        SELECT startMs FROM memories m JOIN transcript_segments ON memoryId = m.id
-        WHERE m.key = best.memoryKey AND position = best.segment)) ORDER BY hit.key) AS found
-    FROM json_each(?1) hit CROSS JOIN search_rows best
+        SELECT startMs FROM transcript_segments WHERE memoryId = m.id AND position = best.segment))
+      ORDER BY hit.key) AS found
+    FROM json_each(?1) hit CROSS JOIN memories m ON m.key = hit.value ->> 0
+    CROSS JOIN search_rows best
     WHERE (best.memoryKey, best.part, best.line) = (
       SELECT memoryKey, part, line FROM search_rows
-      WHERE memoryKey = hit.value ->> 0
-        AND part BETWEEN (hit.value ->> 1) - ${NEARBY_PARTS} AND (hit.value ->> 1) + ${NEARBY_PARTS}
+      WHERE memoryKey = m.key AND part >= iif(m.type = 'file', hit.value ->> 1, 0)
+        AND part <= iif(m.type = 'file', hit.value ->> 1, ${LAST_PART})
       ORDER BY ${countClauses(false)} DESC, field = 'tag', field = 'name', field = 'title',
         ${countClauses(true)} DESC, part % 2 DESC, part, line
       LIMIT 1)`;

@@ -12,7 +12,7 @@ export const SEARCH = `
     variants TEXT NOT NULL,
     content TEXT NOT NULL,
     PRIMARY KEY (memoryKey, part, line)
-  ) WITHOUT ROWID;
+  );
 
   -- The rows of one part are ranked together, as one document.
   CREATE VIEW search_parts AS SELECT memoryKey, part, (memoryKey << 16) + part AS id,
@@ -29,14 +29,24 @@ export const SEARCH = `
 
   -- Terms arrive already cut and folded, so the tokenizer splits at spaces and nowhere else.
   CREATE VIRTUAL TABLE search_index USING fts5 (
-    heading, tags, text, content = '', prefix = '1 2 3',
+    heading, tags, text, content = '', prefix = '1 2',
     tokenize = "unicode61 remove_diacritics 2 categories 'L* M* N* P* S* C*'"
   );
-  INSERT INTO search_index (search_index, rank) VALUES ('secure-delete', 1);
+  -- Erasing a term reads a page of every segment and rewrites one, so small pages make it quick.
+  INSERT INTO search_index (search_index, rank) VALUES ('secure-delete', 1), ('pgsz', 1000);
   CREATE VIRTUAL TABLE search_vocabulary USING fts5vocab (search_index, instance);
 
   CREATE TRIGGER unindex_memory BEFORE DELETE ON memories BEGIN
     INSERT INTO search_index (search_index, rowid, heading, tags, text)
     SELECT 'delete', id, heading, tags, text FROM search_parts WHERE memoryKey = old.key;
+  END;
+
+  -- Holds a row from when a memory or a version is deleted until the database is next rewritten.
+  CREATE TABLE erasures (isDue INTEGER PRIMARY KEY);
+  CREATE TRIGGER note_erased_memory AFTER DELETE ON memories BEGIN
+    INSERT INTO erasures VALUES (1) ON CONFLICT DO NOTHING;
+  END;
+  CREATE TRIGGER note_erased_version AFTER DELETE ON text_versions BEGIN
+    INSERT INTO erasures VALUES (1) ON CONFLICT DO NOTHING;
   END;
 `;
