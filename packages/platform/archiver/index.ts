@@ -1,6 +1,25 @@
-import type { Archiver } from "@/packages/types/archiver";
+import { BEST_SPEED, listContents, subscribe, unzip, zip } from "react-native-zip-archive";
+
+import type { Archiver, OnProgress } from "@/packages/types/archiver";
 import type { FileStore } from "@/packages/types/storage";
 
-export function createPhoneArchiver(_files: FileStore): Archiver {
-  return {};
+async function watch(work: Promise<unknown>, onProgress: OnProgress): Promise<void> {
+  const subscription = subscribe(({ progress }) => onProgress(progress));
+  await work.finally(() => subscription.remove());
+}
+
+export function createPhoneArchiver(files: FileStore): Archiver {
+  // The library takes "file://" off an address but leaves its escapes in.
+  const locate = async (path: string) => decodeURIComponent(await files.uriOf(path));
+
+  return {
+    pack: async (folder, zipPath, onProgress) =>
+      watch(zip(await locate(folder), await locate(zipPath), BEST_SPEED), onProgress),
+    list: async (zipPath) =>
+      (await listContents(await locate(zipPath)))
+        .filter(({ isDirectory }) => !isDirectory)
+        .map(({ path, size }) => ({ name: path, sizeBytes: size })),
+    unpack: async (zipPath, entries, folder, onProgress) =>
+      watch(unzip(await locate(zipPath), await locate(folder), { entries }), onProgress),
+  };
 }

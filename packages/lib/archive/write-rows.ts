@@ -1,0 +1,114 @@
+import type { SqlValue } from "@/packages/types/storage";
+
+import { TOPICS, type Transaction } from "../db/database";
+import { refreshStatus } from "../jobs/queue";
+import { previewOf } from "../memories/versions";
+import { reindexMemory } from "../search/indexing";
+import type { ArchivedMemory, ArchiveHeader } from "./format";
+
+type Row = Record<string, Exclude<SqlValue, Uint8Array> | boolean>;
+
+/** Where a restored memory's files lie in the file store. */
+export interface StoredPaths {
+  localPath: string;
+  thumbnailPath: string | null;
+}
+
+/** The keys go into the statement. They are ours, as the schema drops any that it does not know. */
+async function insertMissing(tx: Transaction, table: string, rows: Row[]): Promise<void> {
+  if (rows.length === 0) return;
+  const columns = Object.keys(rows[0]);
+  await tx.run(
+    `INSERT INTO ${table} (${columns})
+     SELECT ${columns.map((column) => `value ->> '${column}'`)} FROM json_each(?) WHERE true
+     ON CONFLICT DO NOTHING`,
+    JSON.stringify(rows),
+  );
+}
+
+async function insertLinks(tx: Transaction, memoryKey: number, memory: ArchivedMemory) {
+  const { tags, removedTags, entities, position } = memory;
+  if (tags.length > 0) {
+    const rows = tags.map(({ name }) => ({ id: tx.newId(), name }));
+    await insertMissing(tx, "tags", rows);
+    await tx.run(
+      `INSERT OR IGNORE INTO memory_tags SELECT ?, tags.key, value ->> 'origin'
+       FROM json_each(?) CROSS JOIN tags ON name = value ->> 'name'`,
+      memoryKey,
+      JSON.stringify(tags),
+    );
+  }
+  if (entities.length > 0) {
+    const rows = entities.map((entity) => ({ id: tx.newId(), ...entity }));
+    await insertMissing(tx, "entities", rows);
+    await tx.run(
+      `INSERT OR IGNORE INTO memory_entities SELECT ?, entities.key FROM json_each(?)
+       CROSS JOIN entities ON tagName = value ->> 'tagName' AND kind = value ->> 'kind'`,
+      memoryKey,
+      JSON.stringify(entities),
+    );
+  }
+  const removed = removedTags.map((name) => ({ memoryKey, name }));
+  await insertMissing(tx, "removed_tags", removed);
+  if (position) await insertMissing(tx, "memory_positions", [{ memoryKey, ...position }]);
+}
+
+export async function insertArchivedMemory(
+  tx: Transaction,
+  memory: ArchivedMemory,
+  paths: StoredPaths | undefined,
+): Promise<void> {
+  const { asset, recognition, versions, sentences, checklist, jobs, ...rest } = memory;
+  const { tags, removedTags, entities, position, ...columns } = rest;
+  const owned = <Given extends Row>(row: Given) => ({
+    id: tx.newId(),
+    memoryId: memory.id,
+    ...row,
+  });
+  const inOrder = (rows: Row[]) => rows.map((row, at) => owned({ position: at, ...row }));
+
+  const original = versions.find(({ kind }) => kind === "original");
+  const lastEdit = versions.filter(({ kind }) => kind === "edit").at(-1);
+  const body = (lastEdit ?? (memory.type === "text" ? original : undefined))?.text ?? null;
+  const preview = previewOf(versions.find(({ isShown }) => isShown)?.text ?? "");
+  await tx.insert("memories", { ...columns, body, preview });
+  const [{ key }] = await tx.all<{ key: number }>("SELECT last_insert_rowid() AS key");
+
+  if (asset) {
+    const { file, thumbnail, waveform, ...facts } = asset;
+    const levels = waveform && JSON.stringify(waveform);
+    await tx.insert("assets", owned({ ...facts, ...paths, waveform: levels }));
+  }
+  if (recognition && original) {
+    await tx.insert("recognized_texts", owned({ ...recognition, text: original.text }));
+  }
+  const versionRows = versions.map(owned);
+  const jobRows = jobs.map(({ sourceVersion: at, ...job }) =>
+    owned({ ...job, sourceVersionId: at === null ? null : versionRows[at].id }),
+  );
+  await insertMissing(tx, "text_versions", versionRows);
+  await insertMissing(tx, "transcript_segments", inOrder(sentences));
+  await insertMissing(tx, "checklist_items", inOrder(checklist));
+  await insertMissing(tx, "jobs", jobRows);
+  await insertLinks(tx, key, memory);
+
+  if (jobs.length > 0) await refreshStatus(tx, memory.id);
+  await reindexMemory(tx, memory.id);
+}
+
+/** Adds the settings that the owner has not chosen here, and the places of names that have none. */
+export async function insertHeader(tx: Transaction, header: ArchiveHeader): Promise<void> {
+  const settings = Object.entries({ ...header.settings, lastExportAt: header.exportedAt }).map(
+    ([name, value]) => ({ name, value: JSON.stringify(value) }),
+  );
+  await insertMissing(tx, "settings", settings);
+  await tx.run(
+    `INSERT OR IGNORE INTO name_positions (name, x, y, isPinned, settledLinks)
+     SELECT value ->> 'name', value ->> 'x', value ->> 'y', value ->> 'isPinned',
+       value ->> 'settledLinks'
+     FROM json_each(?)
+     WHERE value ->> 'name' IN (SELECT name FROM tags UNION ALL SELECT tagName FROM entities)`,
+    JSON.stringify(header.namePositions),
+  );
+  for (const topic of TOPICS) tx.touch(topic);
+}
