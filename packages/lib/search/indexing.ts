@@ -1,7 +1,7 @@
 import type { TranscriptSegment } from "@/packages/types/model";
 
 import type { Sql, Transaction } from "../db/database";
-import { scrubPageKeys } from "./page-keys";
+import { finishRemoval } from "./page-keys";
 import {
   LAST_PART,
   packParts,
@@ -10,6 +10,7 @@ import {
   spoken,
   TAG_PART,
   type Parts,
+  type Passage,
   type Wanted,
 } from "./passages";
 import { toTerms } from "./tokens";
@@ -43,14 +44,16 @@ async function removePart(tx: Transaction, key: number, part: number): Promise<s
   return terms;
 }
 
-/** Gives the terms that it put in. */
-async function addPart(tx: Transaction, { key, parts }: Wanted, part: number): Promise<string> {
-  const rows = (parts.get(part) ?? []).map(([field, segment, content]) => {
-    const { terms, variants } = toTerms(content);
-    return [field, segment, terms, variants, content] as const;
-  });
+type Row = [...Passage, terms: string, variants: string];
+
+function toRow(passage: Passage): Row {
+  const { terms, variants } = toTerms(passage[2]);
+  return [...passage, terms, variants];
+}
+
+async function addPart(tx: Transaction, key: number, part: number, rows: Row[]): Promise<void> {
   await tx.run(
-    `INSERT INTO search_rows
+    `INSERT INTO search_rows (memoryKey, part, line, field, segment, content, terms, variants)
      SELECT ?, ?, key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
      FROM json_each(?)`,
     key,
@@ -63,7 +66,6 @@ async function addPart(tx: Transaction, { key, parts }: Wanted, part: number): P
     key,
     part,
   );
-  return rows.map(([, , terms, variants]) => terms + variants).join("");
 }
 
 function partsOnlyIn(parts: Parts, others: Parts): number[] {
@@ -74,17 +76,22 @@ function partsOnlyIn(parts: Parts, others: Parts): number[] {
 
 /** Rewrites only the parts that differ, since taking words out of the index is the costly step. */
 async function replaceParts(tx: Transaction, indexed: Parts, wanted: Wanted): Promise<void> {
-  let removed = "";
-  let added = "";
-  for (const part of partsOnlyIn(indexed, wanted.parts)) {
-    removed += await removePart(tx, wanted.key, part);
-  }
-  for (const part of partsOnlyIn(wanted.parts, indexed)) added += await addPart(tx, wanted, part);
-  if (removed === "") return;
+  const { key, parts } = wanted;
+  const added = partsOnlyIn(parts, indexed).map((part) => ({
+    part,
+    rows: (parts.get(part) ?? []).map(toRow),
+  }));
 
-  const kept = new Set(added.split(" "));
-  const gone = [...new Set(removed.split(" "))].filter((term) => !kept.has(term));
-  if (gone.length > 0) await scrubPageKeys(tx, gone);
+  let removed = "";
+  for (const part of partsOnlyIn(indexed, parts)) removed += await removePart(tx, key, part);
+  if (removed !== "") {
+    const returning = added.flatMap(({ rows }) => rows.map(([, , , terms]) => terms));
+    const kept = new Set(returning.join("").split(" "));
+    const gone = [...new Set(removed.split(" "))].filter((term) => !kept.has(term));
+    // This must come first: a term that returns while its deletion is pending can never be erased.
+    await finishRemoval(tx, gone);
+  }
+  for (const { part, rows } of added) await addPart(tx, key, part, rows);
 }
 
 /** Makes the index agree with the memory's rows. */

@@ -51,3 +51,27 @@ test("no word or prefix of a deleted memory stays in the database, and the rest 
     { numRuns: 4, endOnFailure: true },
   );
 });
+
+test("with a page key for nearly every term, the index stays whole through saves, edits and deletes", async () => {
+  const word = fc.string({ unit: fc.constantFrom(..."abzжщ"), minLength: 1, maxLength: 4 });
+  const body = fc.array(word, { minLength: 1, maxLength: 150, size: "max" });
+  const step = fc.tuple(fc.constantFrom("save", "save", "edit", "delete"), fc.nat(), body);
+  await fc.assert(
+    fc.asyncProperty(fc.noBias(fc.array(step, { minLength: 30, maxLength: 40 })), async (steps) => {
+      const notebook = await openTestNotebook();
+      await changeSettings(notebook, { autoTagging: false });
+      await notebook.db.all("INSERT INTO search_index (search_index, rank) VALUES ('pgsz', 32)");
+      const ids = [];
+      for (const [action, pick, words] of steps) {
+        const note = { title: "", body: words.join(" ") };
+        if (action === "save" || ids.length === 0) ids.push(await saveNote(notebook, note));
+        else if (action === "edit") await editMemory(notebook, ids[pick % ids.length], note);
+        else await deleteMemory(notebook, ids.splice(pick % ids.length, 1)[0]);
+        expect(await notebook.db.all(KEYS_OF_NO_TERM)).toEqual([]);
+        expect(await findIndexFaults(notebook.db)).toEqual([]);
+      }
+      await notebook.close();
+    }),
+    { numRuns: 3, endOnFailure: true },
+  );
+});

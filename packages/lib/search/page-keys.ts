@@ -1,6 +1,7 @@
 import type { Transaction } from "../db/database";
 
 // A key is one digit (0 for whole terms, N for the index of N-letter prefixes), then a term's first bytes.
+// The three indexes share pages, so the start of the next one follows an index's last term.
 const STALE_KEYS = `
   WITH RECURSIVE beginnings (bytes) AS (
     SELECT CAST(size.value || iif(size.value, substr(term.value, 1, size.value), term.value) AS BLOB)
@@ -13,13 +14,13 @@ const STALE_KEYS = `
     SELECT segid, term AS stale, CAST(substr(term, 1, 1) AS INTEGER) AS size
     FROM search_index_idx WHERE segid IN segments AND term IN beginnings
   ), successors AS MATERIALIZED (
-    SELECT segid, stale, (
-      SELECT CAST(size || iif(size, substr(term, 1, size), term) AS BLOB) FROM search_vocabulary
-      WHERE term >= CAST(substr(stale, 2) AS TEXT) LIMIT 1) AS successor
+    SELECT segid, stale, CAST(coalesce((
+      SELECT size || iif(size, substr(term, 1, size), term) FROM search_vocabulary
+      WHERE term >= CAST(substr(stale, 2) AS TEXT) LIMIT 1), size + 1) AS BLOB) AS successor
     FROM suspects
   )
   SELECT segid, hex(stale) AS stale, hex(successor) AS successor,
-    successor IS NULL OR EXISTS (
+    EXISTS (
       SELECT 1 FROM search_index_idx later
       WHERE later.segid = successors.segid AND term > stale AND term <= successor) AS isSpare
   FROM successors WHERE substr(successor, 1, length(stale)) IS NOT stale`;
@@ -38,7 +39,7 @@ interface StaleKey {
  * term still in the notebook, which leads to the same page. The table is described under "FTS5
  * Data Structures" in SQLite's manual.
  */
-export async function scrubPageKeys(tx: Transaction, removedTerms: string[]): Promise<void> {
+export async function finishRemoval(tx: Transaction, removedTerms: string[]): Promise<void> {
   // FTS5 holds deletions back until a savepoint or the commit, and needs the old keys to make them.
   await tx.run("SAVEPOINT scrub");
   const keys = await tx.all<StaleKey>(STALE_KEYS, JSON.stringify(removedTerms));
