@@ -13,7 +13,7 @@ module.exports = {
   presets: [require("nativewind/preset")],
   // Colours follow the system through the variables below. In "media" mode NativeWind throws in a browser.
   darkMode: "class",
-  corePlugins: { fontWeight: false },
+  corePlugins: { fontWeight: false, preflight: false },
   theme: {
     screens: { wide: `${measures.wide}px` },
     colors: {

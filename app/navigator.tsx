@@ -8,6 +8,7 @@ import type { ReactNode } from "react";
 
 import { ImportProgress } from "@/packages/components/media/import-progress";
 import { attempt } from "@/packages/hooks/toast";
+import { useCompaction } from "@/packages/hooks/use-compaction";
 import { useNotebook } from "@/packages/hooks/use-notebook";
 import { usePalette } from "@/packages/hooks/use-palette";
 import { readInterruptedDraft } from "@/packages/lib/capture/drafts";
@@ -25,6 +26,7 @@ export function Navigator(): ReactNode {
   const notebook = useNotebook();
   const navigation = useNavigationContainerRef<StackRoutes>();
   const { page } = usePalette();
+  useCompaction();
 
   async function reopenDraft(): Promise<void> {
     const draft = await readInterruptedDraft(notebook);

@@ -1,6 +1,7 @@
 import { FOLDERS } from "@/packages/constants/folders";
 import type { Device } from "@/packages/types/device";
 
+import { finishErasing } from "./archive/erase";
 import { openRecording, type Recording } from "./capture/recording";
 import type { Core } from "./core";
 import { openDatabase } from "./db/open";
@@ -24,7 +25,11 @@ export interface Notebook extends Core {
 export async function openNotebook(device: Device): Promise<Notebook> {
   const core: Core = { device, db: await openDatabase(device.sql, device.system) };
   // Tidying can wait for another launch; a full disk must not lock the owner out.
-  await Promise.allSettled([device.files.remove(FOLDERS.scratch), discardFiles(core)]);
+  await Promise.allSettled([
+    device.files.remove(FOLDERS.scratch),
+    discardFiles(core),
+    finishErasing(core.db),
+  ]);
 
   const recording = await openRecording(core);
   const downloads = await openDownloads(core);

@@ -17,14 +17,15 @@ interface InputProps extends TextInputProps {
 
 /** A text input with no box around it. */
 export function Input({ label, className, ...props }: InputProps): ReactNode {
-  const { accent } = usePalette();
+  const { soft, accent } = usePalette();
   return (
     <TextInput
       aria-label={label}
       placeholder={label}
+      placeholderTextColor={soft}
       cursorColor={accent}
       autoComplete="off"
-      className={cx("text-ink outline-none placeholder:text-soft", className)}
+      className={cx("text-ink outline-none", className)}
       {...props}
     />
   );
