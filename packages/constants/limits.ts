@@ -5,6 +5,7 @@ export const MAX_NOTE_CHARS = 200_000;
 export const MAX_TITLE_CHARS = 300;
 export const MAX_QUERY_CHARS = 200;
 export const MAX_SEARCH_RESULTS = 50;
+export const SEARCH_DEBOUNCE_MS = 150;
 export const MAX_TAG_CHARS = 40;
 export const MAX_AUTO_TAGS = 5;
 export const MAX_JOB_RETRIES = 3;
