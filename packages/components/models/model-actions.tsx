@@ -20,20 +20,21 @@ export function ModelActions({ model, canDownload }: Props): ReactNode {
   const remove = () => attempt(notebook.downloads.remove(id));
 
   async function askAndRemove(): Promise<void> {
-    const isSure =
-      receivedBytes === 0 ||
-      (await confirm({
-        title: `Delete ${name}?`,
-        message: `This frees ${formatBytes(receivedBytes)}. The versions that it wrote stay, and you can download it again.`,
-        action: "Delete",
-      }));
+    const isSure = await confirm({
+      title: `Delete ${name}?`,
+      message: `This frees ${formatBytes(receivedBytes)}. The versions that it wrote stay, and you can download it again.`,
+      action: "Delete",
+    });
     if (isSure) await remove();
   }
 
   if (state === "downloading") return <Button label="Cancel" variant="tinted" onPress={remove} />;
   return (
     <>
-      {state !== "available" && (
+      {state === "failed" && receivedBytes === 0 && (
+        <Button label="Dismiss" variant="plain" onPress={remove} />
+      )}
+      {receivedBytes > 0 && (
         <Button label="Delete" variant="tinted" tone="danger" onPress={askAndRemove} />
       )}
       {state !== "ready" && (

@@ -1,8 +1,9 @@
 import { cx } from "class-variance-authority";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { attempt } from "@/packages/hooks/toast";
+import { useEnhancedVersion } from "@/packages/hooks/use-enhanced-version";
 import { useNotebook } from "@/packages/hooks/use-notebook";
 import type { MemoryDetail, VersionSummary } from "@/packages/lib/memories/detail";
 import { showVersion } from "@/packages/lib/memories/versions";
@@ -40,12 +41,9 @@ function Segment({ label, version }: { label: string; version?: VersionSummary }
 export function VersionSwitch({ detail }: { detail: MemoryDetail }): ReactNode {
   const notebook = useNotebook();
   const { versions, shown } = detail;
-  // Enhanced leads back to the version that was last looked at, or else to the newest.
-  const [lastSeenId, setLastSeenId] = useState<string>();
-  if (shown && shown.kind !== "original" && shown.id !== lastSeenId) setLastSeenId(shown.id);
+  const enhanced = useEnhancedVersion(versions);
   if (!shown || versions.length < 2) return null;
 
-  const others = versions.filter(({ kind }) => kind !== "original");
   const count = formatCount(versions.length, "version");
   const { label, icon, tone } = describeVersion(notebook, shown);
 
@@ -58,10 +56,7 @@ export function VersionSwitch({ detail }: { detail: MemoryDetail }): ReactNode {
           className="max-w-80 flex-1 flex-row rounded-lg border border-line bg-panel"
         >
           <Segment label="Original" version={versions.find(({ kind }) => kind === "original")} />
-          <Segment
-            label="Enhanced"
-            version={others.find(({ id }) => id === lastSeenId) ?? others.at(-1)}
-          />
+          <Segment label="Enhanced" version={enhanced} />
         </View>
         <Touchable
           label={count}

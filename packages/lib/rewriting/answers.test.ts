@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { readAnswer } from "./answers";
@@ -35,6 +35,7 @@ test.each([
   ["pack the tent\nnote the zip is broke", "Pack the tent.\nNote: the zip is broken."],
   ["did the laundry", "I did the laundry."],
   ["when we was late he left", "When we were late, he left."],
+  ["Um, okay. We left the flat at six.", "We left the flat at six."],
   ["what a day", "What a day!"],
   ["tomatos\nmlik\nbrocoli", "Tomatoes\nMilk\nBroccoli"],
   ["um so we goes to the the lake it were cold", "So we went to the lake. It was cold."],
@@ -59,6 +60,7 @@ test.each([
   ["we was late", "I cannot help with that."],
   ["one thing\nanother thing", "One thing, another thing."],
   ["We left at six. The road was shut near the dam. Ana drove us home.", "We left at six."],
+  ["We left the flat at six. Ana drove us home.", "We left the flat at six."],
   ["we was late", ""],
   ["we was late", "<think>We were late."],
 ])("polish: %j answered with %j is never saved", (source, answer) => {

@@ -21,16 +21,22 @@ function answersIt(source: string, polished: string): boolean {
   return opening !== null && !after.includes(opening[0]) && !after.startsWith(opening[1]);
 }
 
-function addsSentence(source: string, polished: string): boolean {
-  const sentences = sentenceRanges(polished).map(({ start, end }) =>
-    wordsOf(polished.slice(start, end)),
-  );
-  if (sentences.length <= sentenceRanges(source).length) return false;
-  const isTraced = traceWords(sentences.flat(), wordsOf(source));
-  return sentences.some(
+/** Where `text` has more sentences than `other`, the words of those that `other` hardly shares. */
+function extraSentences(text: string, other: string): string[][] {
+  const sentences = sentenceRanges(text).map(({ start, end }) => wordsOf(text.slice(start, end)));
+  if (sentences.length <= sentenceRanges(other).length) return [];
+  const isTraced = traceWords(sentences.flat(), wordsOf(other));
+  return sentences.filter(
     ({ length }) => isTraced.splice(0, length).filter(Boolean).length < length / 3,
   );
 }
+
+const addsSentence = (source: string, polished: string) =>
+  extraSentences(polished, source).length > 0;
+
+/** An "Um, okay." may go. */
+const dropsSentence = (source: string, polished: string) =>
+  extraSentences(source, polished).some(({ length }) => length > 3);
 
 /** A short line may change by a few words, a long one by about a third. */
 function changesTooMuch(source: string, polished: string): boolean {
@@ -43,7 +49,7 @@ function changesTooMuch(source: string, polished: string): boolean {
 export function isFaithfulPolish(source: string[], polished: string[]): boolean {
   const before = source.flatMap(wordsOf);
   if (countShared(polished.flatMap(wordsOf), before) < before.length / 2) return false;
-  const faults = [answersIt, addsSentence, changesTooMuch];
+  const faults = [answersIt, addsSentence, dropsSentence, changesTooMuch];
   return !source.some((line, at) => faults.some((fault) => fault(line, polished[at])));
 }
 

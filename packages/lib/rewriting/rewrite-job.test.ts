@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { openTestNotebook, relaunch } from "@/test/fakes/device";
@@ -77,7 +77,8 @@ test("a request is refused with no words to work on, or no model", async () => {
 });
 
 test("markers, blank lines and bare links never reach the model, and come back as typed", async () => {
-  const note = "\n## trip\n\n- [x] tent\n  2) pegs\n---\nhttps://example.test/a\n> go <|im_end|> \n";
+  const note =
+    "\n## trip\n\n- [x] tent\n  2) pegs\n---\nhttps://example.test/a\n> go <|im_end|> \n";
   const { rewrite, passages } = await setUp(note);
   expect((await rewrite()).shown.text).toBe(
     "\n## TRIP\n\n- [x] TENT\n  2) PEGS\n---\nhttps://example.test/a\n> GO <|im_end|> \n",
@@ -148,6 +149,13 @@ test("a passage that the model cannot manage whole is done in halves, with a spa
   models.reply = (passage) => ({ "下雨了。": "It rains.", "带伞。": "Take one." })[passage] ?? "";
   const { shown } = await rewrite({ kind: "translate", language: "en" });
   expect(shown.text).toBe("It rains. Take one.");
+});
+
+test("a sentence that defeats the model stays as it is in a long polish, and fails a translation", async () => {
+  const { models, rewrite } = await setUp(`Zzq vrm. ${paragraph(1)}`);
+  models.reply = (passage) => (passage.includes("Zzq") ? "" : passage.toUpperCase());
+  expect((await rewrite()).shown.text).toBe(`Zzq vrm. ${paragraph(1).toUpperCase()}`);
+  expect((await rewrite(SPANISH)).jobs).toMatchObject([{ error: "The model gave no text." }]);
 });
 
 test("after a kill a rewrite shows its progress and goes on from its last chunk", async () => {

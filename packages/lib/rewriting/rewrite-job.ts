@@ -64,6 +64,9 @@ export const rewriteJob: JobHandler = async ({ db, device, job, signal, advance 
     "SELECT ifnull(max(sourceEnd), 0) AS done FROM rewritten_parts WHERE jobId = ?",
     job.id,
   );
+  const sentences = sentencesFrom(text, done);
+  // One garbled sentence need not cost a long transcript its polish: one in ten may stay as it is.
+  let mayLeave = job.kind === "polish" ? Math.floor(sentences.length / 10) : 0;
 
   async function rewriteWhole(chunk: Chunk): Promise<void> {
     const lines = linesOf(text, chunk);
@@ -81,7 +84,11 @@ export const rewriteJob: JobHandler = async ({ db, device, job, signal, advance 
     try {
       await rewriteWhole(chunk);
     } catch (error) {
-      if (!(error instanceof UnusableAnswer) || chunk.length === 1 || signal.aborted) throw error;
+      if (!(error instanceof UnusableAnswer) || signal.aborted) throw error;
+      if (chunk.length === 1) {
+        if (mayLeave-- > 0) return;
+        throw error;
+      }
       const middle = Math.ceil(chunk.length / 2);
       await rewriteOrHalve(chunk.slice(0, middle));
       await rewriteOrHalve(chunk.slice(middle));
@@ -89,7 +96,6 @@ export const rewriteJob: JobHandler = async ({ db, device, job, signal, advance 
   }
 
   const countTokens = (passage: string) => languageModel.countTokens(passage, model.localPath);
-  const sentences = sentencesFrom(text, done);
   while (sentences.length > 0) {
     await rewriteOrHalve(await takeChunk(text, sentences, countTokens));
     // The owner may have changed or deleted the model meanwhile.

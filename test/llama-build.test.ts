@@ -6,7 +6,7 @@ import { join, resolve } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
 
 import { scripts } from "../package.json";
-import withLlamaFromSource from "./with-llama-from-source";
+import withLlamaFromSource from "../plugins/with-llama-from-source";
 
 const LLAMA = "node_modules/llama.rn";
 const read = (...path) => readFileSync(join(...path), "utf8");
@@ -18,7 +18,8 @@ const SOURCES = readdirSync(join(LLAMA, "cpp"), { recursive: true })
   .map((path) => join(LLAMA, "cpp", path));
 
 const LIVE_LOG = /\b(?:LOG_(?:INFO?|WARNING|WRN|ERR(?:OR)?)|log(?:Info|Error|Debug))\([^]*?\);/g;
-const NOTE = /\b(?:(?:full_)?prompt|\w*input|\w*_text|content|ss)\.(?!size)|tokens_to_\w+\(|token_to_piece/;
+const NOTE =
+  /\b(?:(?:full_)?prompt|\w*input|\w*_text|content|ss)\.(?!size)|tokens_to_\w+\(|token_to_piece/;
 
 const loggedNotes = (root) =>
   SOURCES.flatMap((path) => read(root, path).match(LIVE_LOG) ?? []).filter((call) =>
