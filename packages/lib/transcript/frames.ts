@@ -7,6 +7,7 @@ export const FULL_SCALE = 32_768;
 // Every seventh sample tells loudness well enough, and a phone's JavaScript is slow.
 const STRIDE = 7;
 const SILENCE_DB = -66;
+const BACKGROUND_SHARE = 0.02;
 const MARGIN_DB = 8;
 
 /** The loudness (RMS) of each frame, from 0 to 1. */
@@ -28,8 +29,9 @@ export function frameLevels(samples: Int16Array): Float32Array {
 export function detectVoiceByLoudness(samples: Int16Array): Float32Array {
   const decibels = frameLevels(samples).map((level) => 20 * Math.log10(level + 1e-6));
   const sorted = decibels.slice().sort();
-  const background = sorted[Math.floor(sorted.length * 0.05)];
+  const background = sorted[Math.floor(sorted.length * BACKGROUND_SHARE)];
   const margin = Math.min(MARGIN_DB, (sorted[sorted.length - 1] - background) / 4);
   const threshold = Math.max(SILENCE_DB, background + margin);
-  return decibels.map((level) => 1 / (1 + Math.exp((threshold - level) / 4)));
+  const softness = Math.max(margin / 2, 0.5);
+  return decibels.map((level) => 1 / (1 + Math.exp((threshold - level) / softness)));
 }

@@ -15,6 +15,8 @@ const SENTENCE_PAUSE_MS = 400;
 // How many milliseconds of distance a pause makes up for with each one of its length.
 const PAUSE_PULL = 4;
 const NEAR_ENOUGH_MS = 500;
+// A voice is noticed a moment after it begins, and playing from there would clip the first word.
+const LEAD_IN_MS = 80;
 
 const pausesIn = (voiced: TimeSpan[]): TimeSpan[] =>
   voiced.slice(1).map((next, at) => ({ startMs: voiced[at].endMs, endMs: next.startMs }));
@@ -25,6 +27,7 @@ function placeWords(text: string, words: HeardWord[], offsetMs: number): PlacedW
   const fold = (value: string) => value.replaceAll("İ", "i").toLowerCase();
   const folded = fold(text);
   let from = 0;
+  // How much text may lie before the next word: punctuation, and the words that were skipped.
   let reach = 0;
   return words.flatMap(({ text: spelling, startMs, endMs }) => {
     const word = fold(spelling.trim());
@@ -59,7 +62,7 @@ function likelyPause(voiced: TimeSpan[], share: number): TimeSpan {
     const endMs = voiced.at(at + 1)?.startMs;
     if (endMs === undefined) return inside;
     const cost = Math.abs(leftMs) - PAUSE_PULL * (endMs - stretch.endMs);
-    return [...inside, { startMs: stretch.endMs, endMs, cost }];
+    return [...inside, { startMs: stretch.endMs, endMs: endMs - LEAD_IN_MS, cost }];
   });
   return candidates.reduce((best, next) => (next.cost < best.cost ? next : best));
 }
@@ -89,7 +92,8 @@ export function timeSentences(heard: Heard, window: SpeechWindow): Sentence[] {
       : likelyPause(voiced, start / text.length);
   });
   const opening = words.slice(0, 1).find(({ start }) => !WORD_CHARACTER.test(text.slice(0, start)));
-  const starts = [opening?.startMs ?? voiced[0].startMs, ...breaks.map(({ endMs }) => endMs)];
+  const firstMs = opening?.startMs ?? voiced[0].startMs - LEAD_IN_MS;
+  const starts = [firstMs, ...breaks.map(({ endMs }) => endMs)];
   const lastMs = words.at(-1)?.endMs ?? voiced[voiced.length - 1].endMs;
 
   let reachedMs = window.startMs;
