@@ -14,6 +14,9 @@ export function createBrowserMedia(files: FileStore): Media {
       ...systemPickers,
       mayUseCamera: async () =>
         (await navigator.permissions.query({ name: "camera" })).state !== "denied",
+      // Expo's web picker throws on a file whose type the browser does not know, such as HEIC.
+      fromLibrary: () =>
+        systemPickers.fromFiles({ multiple: true, mimeTypes: ["image/*", "video/*", ".heic"] }),
       release: async ({ uri }) => URL.revokeObjectURL(uri),
     },
     async saveThumbnail(uri, of, path) {

@@ -8,12 +8,13 @@ import type { PdfViewProps } from "@/packages/types/media";
 
 import { openPdf } from "./pdf";
 
-const PAGE_PIXELS_ACROSS = 1440;
+const MIN_PIXELS_ACROSS = 720;
 
 async function drawPage(pdf: PDFDocumentProxy, number: number, canvas: HTMLCanvasElement) {
   const page = await pdf.getPage(number);
+  const pixelsAcross = Math.max(canvas.clientWidth * 2, MIN_PIXELS_ACROSS);
   const viewport = page.getViewport({
-    scale: PAGE_PIXELS_ACROSS / page.getViewport({ scale: 1 }).width,
+    scale: pixelsAcross / page.getViewport({ scale: 1 }).width,
   });
   Object.assign(canvas, { width: viewport.width, height: viewport.height });
   await page.render({ canvas, viewport }).promise;

@@ -3,7 +3,7 @@ import type { Worker } from "tesseract.js";
 import { TESSERACT_SURE_FROM, tesseractSettings } from "@/packages/lib/imports/tesseract";
 import type { TextEngine } from "@/packages/types/media";
 
-import { decodePhoto, redraw } from "./pictures";
+import { decodePhoto, redraw, untaper } from "./pictures";
 
 async function startTesseract(): Promise<Worker> {
   const { createWorker, OEM } = await import("tesseract.js");
@@ -34,13 +34,11 @@ export function createBrowserTextEngine(): TextEngine {
         decodePhoto(uri),
       ]);
       const scale = Math.min(Math.sqrt(view.maxPixels / photo.width / photo.height), 1);
+      const shorterSide = Math.min(photo.width, photo.height) * scale;
+      const page = untaper(redraw(photo, scale, view.degrees), view.taper, shorterSide);
       // It would print its remarks on each page as errors.
       await tesseract.setParameters({ ...tesseractSettings(view), debug_file: "/dev/null" });
-      const { data } = await tesseract.recognize(
-        redraw(photo, scale, view.degrees),
-        {},
-        { blocks: true },
-      );
+      const { data } = await tesseract.recognize(page, {}, { blocks: true });
       return (data.blocks ?? [])
         .flatMap(({ paragraphs }) => paragraphs)
         .flatMap(({ lines }) => [...lines.map(({ words }) => words), []])

@@ -34,10 +34,18 @@ export interface ReadPiece {
   confidence: number;
 }
 
-/** How an engine is to see a photo, once its EXIF orientation is applied. */
-export interface PhotoView {
-  /** Turned clockwise by this much, on a white ground that grows to hold it. */
+export interface Levelling {
+  /** A clockwise turn, on a white ground that grows to hold the photo. */
   degrees: number;
+  /**
+   * Undoes a view from the side. After the turn each point is scaled about the middle by
+   * `(1 - |taper|) / (1 + taper * x)`, where x counts halves of the photo's shorter side.
+   */
+  taper: number;
+}
+
+/** How an engine is to see a photo, once its EXIF orientation is applied. */
+export interface PhotoView extends Levelling {
   /** A larger photo is scaled down to this area. */
   maxPixels: number;
   /** Tells ink from paper region by region, where the engine has that choice. */

@@ -31,7 +31,7 @@ function Picture({ path, title, pixels, room, isZoomable }: PictureProps): React
   return (
     <Image
       source={useFileUri(path)}
-      alt={title}
+      accessibilityLabel={title}
       // Zooming needs every pixel. On Android "fill" gives as many as a canvas can safely draw.
       contentFit={isZoomable ? "fill" : "contain"}
       allowDownscaling={!isZoomable || Platform.OS === "android"}

@@ -42,10 +42,10 @@ export async function inspect(
     }
   }
   if (type === "audio" || type === "video") {
+    const header = await readMovieHeader(read, sizeBytes);
     // Transcription and the player each say so if they cannot open it.
-    asset.durationMs =
-      (await readMovieHeader(read, sizeBytes))?.durationMs ??
-      (await media.durationOf(uri).catch(() => null));
+    const durationMs = header?.durationMs ?? (await media.durationOf(uri).catch(() => null));
+    if (durationMs) asset.durationMs = Math.ceil(durationMs);
   }
   return { memory, asset };
 }

@@ -37,6 +37,10 @@ test.each([
   ["страхо-\nвание", "страхование"],
   ["ملفPDFاألول", "ملف PDF الأول"],
   ["\uf0b7 Flag \u{f03d9}", "• Flag"],
+  [
+    "The boat lies at the far end of the\n\npontoon.",
+    "The boat lies at the far end of the pontoon.",
+  ],
   ["pages 4-\n9", "pages 4-\n9"],
   ["o\ufb03ce \0of 5 m²", "office of 5 m²"],
 ])("%j reads %j", (printed, text) => {

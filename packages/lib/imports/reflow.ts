@@ -56,17 +56,18 @@ export function reflow(text: string): string {
   let isInParagraph = false;
 
   function withEnding(line: string, at: number): string {
-    // A word may be split across a page or a column, with an empty line between its parts.
-    const next = lines[at + 1] || (line.endsWith("-") && lines[at + 2]) || "";
+    const [below = "", further = ""] = lines.slice(at + 1, at + 3);
+    // A sentence may run on over a page or a column, which leaves an empty line.
+    const next = below || (/^\p{Ll}/u.test(further) ? further : "");
     const head = line.endsWith("-") && /\p{L}+(?=-$)/u.exec(line.slice(-40))?.[0];
     const tail = head && /^\p{Ll}\p{L}*/u.exec(next)?.[0];
     if (head && tail) return isCompound(head.toLowerCase(), tail) ? line : line.slice(0, -1);
-    if (!lines[at + 1]) return `${line}\n\n`;
+    if (!next) return `${line}\n\n`;
 
     const column = Math.max(...widths.slice(Math.max(at - NEIGHBOURS, 0), at + NEIGHBOURS + 1));
     // Before a capital the hyphen may be meant, and search finds the word either way.
     if (head && !line.startsWith("-") && widths[at] > column * 0.75) return line;
-    if (!wraps(line, next, column, isInParagraph)) return `${line}\n`;
+    if (!wraps(line, next, column, isInParagraph)) return line + (below ? "\n" : "\n\n");
     return UNSPACED.test(line.slice(-1)) && UNSPACED.test(next[0]) ? line : `${line} `;
   }
 

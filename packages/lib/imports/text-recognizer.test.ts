@@ -1,7 +1,7 @@
-import * as fc from "fast-check";
+import { createHash } from "node:crypto";
 import { expect, test, vi } from "vitest";
 
-import { levellingAngle, SKETCH_SIDE } from "./line-angle";
+import { AS_IT_IS, findLevelling, SKETCH_SIDE } from "./levelling";
 import { createTextRecognizer } from "./text-recognizer";
 
 /** Each word is followed by its confidence in percent. */
@@ -68,7 +68,16 @@ test("a doubtful reading is tried with the other threshold, and the better one s
   );
 });
 
+test("lines that fan out, as in an open book, are made parallel", () => {
+  const fan = new Uint8Array(SKETCH_SIDE ** 2).map((_, at) => {
+    const [x, y] = [at % SKETCH_SIDE, at / SKETCH_SIDE].map((pixel) => pixel - SKETCH_SIDE / 2);
+    return (y / (1 + (0.1 * x) / (SKETCH_SIDE / 2)) + 1000) % 20 < 2 ? 40 : 220;
+  });
+  expect(findLevelling(fan)).toEqual({ degrees: 0, taper: 0.1 });
+});
+
 test("a blank or grainy photo is not turned", () => {
-  expect(levellingAngle(new Uint8Array(SKETCH_SIDE ** 2))).toBe(0);
-  expect(levellingAngle(Uint8Array.from(fc.sample(fc.nat(255), SKETCH_SIDE ** 2)))).toBe(0);
+  const grain = createHash("shake128", { outputLength: SKETCH_SIDE ** 2 }).digest();
+  expect(findLevelling(new Uint8Array(SKETCH_SIDE ** 2))).toBe(AS_IT_IS);
+  expect(findLevelling(grain)).toBe(AS_IT_IS);
 });

@@ -1,7 +1,7 @@
 import { UNKNOWN_LANGUAGE } from "@/packages/constants/languages";
 import type { PhotoView, ReadPiece, TextEngine, TextRecognizer } from "@/packages/types/media";
 
-import { levellingAngle, SKETCH_SIDE } from "./line-angle";
+import { AS_IT_IS, findLevelling, SKETCH_SIDE } from "./levelling";
 import { reflow } from "./reflow";
 
 // A full page of small print is still legible at this size; more only takes longer.
@@ -54,17 +54,20 @@ export function createTextRecognizer(engine: TextEngine): TextRecognizer {
 
   return {
     async recognize(uri) {
-      const level = levellingAngle(await engine.sketch(uri, SKETCH_SIDE));
-      const turned = (degrees: number) => ({ degrees, maxPixels: MAX_PIXELS, unevenLight: true });
+      const level = findLevelling(await engine.sketch(uri, SKETCH_SIDE));
+      const upsideDown = { degrees: level.degrees + 180, taper: -level.taper };
+      const usual = { maxPixels: MAX_PIXELS, unevenLight: true };
 
-      let best = await read(uri, turned(level));
+      let best = await read(uri, { ...usual, ...level });
       // Stripes or shelves may have been taken for lines, so the photo gets a try as it is too.
-      for (const degrees of level === 0 ? [180] : [level + 180, 0]) {
-        if (best.sureShare < RIGHT_WAY_UP) best = better(best, await read(uri, turned(degrees)));
+      for (const other of level === AS_IT_IS ? [upsideDown] : [upsideDown, AS_IT_IS]) {
+        if (best.sureShare >= RIGHT_WAY_UP) break;
+        best = better(best, await read(uri, { ...usual, ...other }));
       }
       // One threshold for the whole photo does better on faint print and on large letters.
       if (best.sureShare < HARD_TO_BETTER) {
-        best = better(best, await read(uri, { ...best.view, unevenLight: false }));
+        const view = best.sureLetters > 0 ? best.view : { ...usual, ...AS_IT_IS };
+        best = better(best, await read(uri, { ...view, unevenLight: false }));
       }
 
       const lines = best.lines.map((line) =>

@@ -5,6 +5,7 @@ import { TESSERACT_SURE_FROM, tesseractSettings } from "@/packages/lib/imports/t
 import type { Media } from "@/packages/types/media";
 import type { FileStore } from "@/packages/types/storage";
 
+import { createPhoneSpeech } from "../speech";
 import { readPdf } from "./pdf-text";
 import { PdfView } from "./pdf-view";
 import { savePhotoThumbnail, saveVideoThumbnail } from "./thumbnails";
@@ -18,12 +19,18 @@ export function createPhoneMedia(files: FileStore): Media {
     picker: createTidyPicker(),
     saveThumbnail: (uri, of, path) =>
       (of === "photo" ? savePhotoThumbnail : saveVideoThumbnail)(files, uri, path),
-    durationOf: async () => null,
+    durationOf: createPhoneSpeech(files).measure,
     textEngine: {
       sureFrom: Platform.OS === "ios" ? VISION_SURE_FROM : TESSERACT_SURE_FROM,
       sketch: (uri, side) => textRecognitionModule.sketch(uri, side),
       read: (uri, view) =>
-        textRecognitionModule.read(uri, view.degrees, view.maxPixels, tesseractSettings(view)),
+        textRecognitionModule.read(
+          uri,
+          view.degrees,
+          view.taper,
+          view.maxPixels,
+          tesseractSettings(view),
+        ),
     },
     readPdf,
     PdfView,

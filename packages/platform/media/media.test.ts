@@ -136,9 +136,14 @@ test("a thumbnail leaves no frame on disk and no bitmap in memory, even when it 
 });
 
 test("the text engine is told how to see the photo", async () => {
-  await media.textEngine.read("photo", { degrees: 12, maxPixels: 9, unevenLight: true });
+  await media.textEngine.read("photo", {
+    degrees: 12,
+    taper: 0.1,
+    maxPixels: 9,
+    unevenLight: true,
+  });
   const settings = expect.objectContaining({ thresholding_method: "2" });
-  expect(textRecognitionModule.read).toHaveBeenCalledWith("photo", 12, 9, settings);
+  expect(textRecognitionModule.read).toHaveBeenCalledWith("photo", 12, 0.1, 9, settings);
 });
 
 test("a PDF is read by its plain path, and the engine's refusals are told apart", async () => {
