@@ -3,9 +3,12 @@ import type { Transaction } from "../db/database";
 // A key is one digit (0 for whole terms, N for the index of N-letter prefixes), then a term's first bytes.
 // The three indexes share pages, so the start of the next one follows an index's last term.
 const STALE_KEYS = `
-  WITH RECURSIVE beginnings (bytes) AS (
-    SELECT CAST(size.value || iif(size.value, substr(term.value, 1, size.value), term.value) AS BLOB)
-    FROM json_each(?) term, json_each('[0, 1, 2]') size
+  WITH RECURSIVE vanished AS MATERIALIZED (
+    SELECT value AS term FROM json_each(?)
+    WHERE NOT EXISTS (SELECT 1 FROM search_index('"' || value || '"'))
+  ), beginnings (bytes) AS (
+    SELECT CAST(size.value || iif(size.value, substr(term, 1, size.value), term) AS BLOB)
+    FROM vanished, json_each('[0, 1, 2]') size
     UNION SELECT substr(bytes, 1, length(bytes) - 1) FROM beginnings WHERE length(bytes) > 2
   ), segments (id) AS (
     SELECT min(segid) FROM search_index_idx
