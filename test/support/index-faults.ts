@@ -1,8 +1,7 @@
 import type { Sql } from "@/packages/lib/db/database";
+import { INDEX_COLUMNS } from "@/packages/lib/search/indexing";
 import { readParts } from "@/packages/lib/search/passages";
 import { toTerms } from "@/packages/lib/search/tokens";
-
-const COLUMNS = ["heading", "tags", "text"] as const;
 
 async function findRowFaults(sql: Sql): Promise<string[]> {
   const faults: string[] = [];
@@ -28,16 +27,16 @@ async function findRowFaults(sql: Sql): Promise<string[]> {
 
 async function findTermFaults(sql: Sql): Promise<string[]> {
   const faults: string[] = [];
-  const parts = await sql.all<{ id: number } & Record<(typeof COLUMNS)[number], string | null>>(
+  const parts = await sql.all<{ id: number } & Record<string, string>>(
     "SELECT * FROM search_parts",
   );
   let termCount = 0;
   for (const part of parts) {
-    for (const column of COLUMNS) {
-      const terms = part[column]?.split(" ").filter(Boolean) ?? [];
+    for (const column of INDEX_COLUMNS) {
+      const terms = part[column].split(" ").filter(Boolean);
       termCount += terms.length;
       if (terms.length === 0) continue;
-      const whole = `${column}: ^"${terms.join(" ")}"`;
+      const whole = `${column}: ^"${terms.join(" ").replace(/( \^)+$/, "")}"`;
       if (!(await sql.first("SELECT 1 FROM search_index(?) WHERE rowid = ?", whole, part.id))) {
         faults.push(`The ${column} of part ${part.id} is not found by its own words`);
       }

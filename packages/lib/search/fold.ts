@@ -4,9 +4,11 @@ import type { TextRange } from "@/packages/types/model";
 export const JOINER = "-";
 
 const BEYOND_ASCII = /[^\0-\x7f]/;
+const EACH_BEYOND_ASCII = /[^\0-\x7f]/g;
 
 // A character with the marks, half-width voicing signs and skin tone that belong to it.
 const CLUSTER = /[^\0-\x7f][\p{M}\uff9e\uff9f\u{1f3fb}-\u{1f3ff}]*/gu;
+const PART_OF_A_CLUSTER = /[\p{M}\p{Cs}\uff9e\uff9f]/u;
 
 const JOINERS = /[´ʹʻ-ʿ\u058a\u05be\u05f3\u05f4\u200b\u200c\u2010\u2011‘’′]/g;
 
@@ -55,19 +57,21 @@ function foldCluster(cluster: string): string {
   return folded;
 }
 
-export function isAscii(text: string): boolean {
-  return !BEYOND_ASCII.test(text);
-}
-
 /** Text with the differences that search ignores taken out. The index and the query both use it. */
 export function fold(text: string): string {
-  const plain = isAscii(text) ? text : text.replace(CLUSTER, foldCluster);
+  const plain = BEYOND_ASCII.test(text) ? text.replace(CLUSTER, foldCluster) : text;
   return plain.toLowerCase().replaceAll("'", JOINER);
+}
+
+function keepsItsPlace(unit: string): boolean {
+  return !PART_OF_A_CLUSTER.test(unit) && foldCluster(unit).length === 1;
 }
 
 /** Turns ranges of `fold(text)` into ranges of `text`, widened to whole characters. */
 export function unfoldRanges(text: string, ranges: TextRange[]): TextRange[] {
-  if (ranges.length === 0 || isAscii(text)) return ranges;
+  if (ranges.length === 0 || (text.match(EACH_BEYOND_ASCII) ?? []).every(keepsItsPlace)) {
+    return ranges;
+  }
 
   const origins: number[] = [];
   let next = 0;

@@ -1,6 +1,7 @@
 import type { TranscriptSegment } from "@/packages/types/model";
 
 import type { Sql, Transaction } from "../db/database";
+import { MULTIPLES, toBeginnings } from "./beginnings";
 import { finishRemoval } from "./page-keys";
 import {
   LAST_PART,
@@ -15,6 +16,9 @@ import {
 } from "./passages";
 import { toTerms } from "./tokens";
 
+export const INDEX_COLUMNS = ["heading", "tags", "text", ...MULTIPLES.map((times) => `x${times}`)];
+const OF_PART = "WHERE memoryKey = ? AND part = ?";
+
 async function readIndexedParts(sql: Sql, key: number, from = 0, to = LAST_PART): Promise<Parts> {
   const rows = await sql.all<{ part: number; passages: string }>(
     `SELECT part, json_group_array(json_array(field, segment, content) ORDER BY line) AS passages
@@ -28,41 +32,45 @@ async function readIndexedParts(sql: Sql, key: number, from = 0, to = LAST_PART)
 
 /** Gives the terms that it took out. */
 async function removePart(tx: Transaction, key: number, part: number): Promise<string> {
-  const where = "WHERE memoryKey = ? AND part = ?";
   const [{ terms }] = await tx.all<{ terms: string }>(
-    `SELECT group_concat(terms || variants, '') AS terms FROM search_rows ${where}`,
+    `SELECT concat_ws(' ', '', ${INDEX_COLUMNS}) AS terms FROM search_parts ${OF_PART}`,
     key,
     part,
   );
-  await tx.run(
-    `INSERT INTO search_index (search_index, rowid, heading, tags, text)
-     SELECT 'delete', id, heading, tags, text FROM search_parts ${where}`,
-    key,
-    part,
-  );
-  await tx.run(`DELETE FROM search_rows ${where}`, key, part);
+  for (const statement of [
+    `INSERT INTO search_index (search_index, rowid, ${INDEX_COLUMNS})
+     SELECT 'delete', id, ${INDEX_COLUMNS} FROM search_parts`,
+    "DELETE FROM search_rows",
+    "DELETE FROM search_beginnings",
+  ]) {
+    await tx.run(`${statement} ${OF_PART}`, key, part);
+  }
   return terms;
 }
 
-type Row = [...Passage, terms: string, variants: string];
-
-function toRow(passage: Passage): Row {
-  const { terms, variants } = toTerms(passage[2]);
-  return [...passage, terms, variants];
+function foldPart(part: number, passages: Passage[] = []) {
+  const rows = passages.map(([field, segment, content]) => {
+    return { field, segment, ...toTerms(content), content };
+  });
+  return { part, rows, beginnings: toBeginnings(rows) };
 }
 
-async function addPart(tx: Transaction, key: number, part: number, rows: Row[]): Promise<void> {
+async function addPart(tx: Transaction, key: number, folded: ReturnType<typeof foldPart>) {
+  const { part, rows, beginnings } = folded;
   await tx.run(
-    `INSERT INTO search_rows (memoryKey, part, line, field, segment, content, terms, variants)
-     SELECT ?, ?, key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
+    `INSERT INTO search_rows
+     SELECT ?, ?, key, value ->> 'field', value ->> 'segment', value ->> 'terms',
+       value ->> 'variants', value ->> 'content'
      FROM json_each(?)`,
     key,
     part,
     JSON.stringify(rows),
   );
+  const values = [key, part, ...beginnings];
+  await tx.run(`INSERT INTO search_beginnings VALUES (${values.map(() => "?")})`, ...values);
   await tx.run(
-    `INSERT INTO search_index (rowid, heading, tags, text)
-     SELECT id, heading, tags, text FROM search_parts WHERE memoryKey = ? AND part = ?`,
+    `INSERT INTO search_index (rowid, ${INDEX_COLUMNS})
+     SELECT id, ${INDEX_COLUMNS} FROM search_parts ${OF_PART}`,
     key,
     part,
   );
@@ -77,21 +85,21 @@ function partsOnlyIn(parts: Parts, others: Parts): number[] {
 /** Rewrites only the parts that differ, since taking words out of the index is the costly step. */
 async function replaceParts(tx: Transaction, indexed: Parts, wanted: Wanted): Promise<void> {
   const { key, parts } = wanted;
-  const added = partsOnlyIn(parts, indexed).map((part) => ({
-    part,
-    rows: (parts.get(part) ?? []).map(toRow),
-  }));
+  const added = partsOnlyIn(parts, indexed).map((part) => foldPart(part, parts.get(part)));
 
   let removed = "";
   for (const part of partsOnlyIn(indexed, parts)) removed += await removePart(tx, key, part);
   if (removed !== "") {
-    const returning = added.flatMap(({ rows }) => rows.map(([, , , terms]) => terms));
-    const kept = new Set(returning.join("").split(" "));
+    const returning = added.flatMap(({ rows, beginnings }) => [
+      ...rows.map(({ terms }) => terms),
+      ...beginnings.slice(1),
+    ]);
+    const kept = new Set(["", ...returning.join(" ").split(" ")]);
     const gone = [...new Set(removed.split(" "))].filter((term) => !kept.has(term));
     // This must come first: a term that returns while its deletion is pending can never be erased.
     await finishRemoval(tx, gone);
   }
-  for (const { part, rows } of added) await addPart(tx, key, part, rows);
+  for (const folded of added) await addPart(tx, key, folded);
 }
 
 /** Makes the index agree with the memory's rows. */

@@ -1,32 +1,25 @@
 import type { Transaction } from "../db/database";
 
-// A key is one digit (0 for whole terms, N for the index of N-letter prefixes), then a term's first bytes.
-// The three indexes share pages, so the start of the next one follows an index's last term.
+// A key is "0" and then the first bytes of a term.
 const STALE_KEYS = `
-  WITH RECURSIVE vanished AS MATERIALIZED (
-    SELECT value AS term FROM json_each(?)
+  WITH RECURSIVE prefixes (bytes) AS (
+    SELECT CAST('0' || value AS BLOB) FROM json_each(?)
     WHERE NOT EXISTS (SELECT 1 FROM search_index('"' || value || '"'))
-  ), beginnings (bytes) AS (
-    SELECT CAST(size.value || iif(size.value, substr(term, 1, size.value), term) AS BLOB)
-    FROM vanished, json_each('[0, 1, 2]') size
-    UNION SELECT substr(bytes, 1, length(bytes) - 1) FROM beginnings WHERE length(bytes) > 2
+    UNION SELECT substr(bytes, 1, length(bytes) - 1) FROM prefixes WHERE length(bytes) > 2
   ), segments (id) AS (
     SELECT min(segid) FROM search_index_idx
     UNION SELECT (SELECT min(segid) FROM search_index_idx WHERE segid > id) FROM segments
   ), suspects AS MATERIALIZED (
-    SELECT segid, term AS stale, CAST(substr(term, 1, 1) AS INTEGER) AS size
-    FROM search_index_idx WHERE segid IN segments AND term IN beginnings
-  ), successors AS MATERIALIZED (
-    SELECT segid, stale, CAST(coalesce((
-      SELECT size || iif(size, substr(term, 1, size), term) FROM search_vocabulary
-      WHERE term >= CAST(substr(stale, 2) AS TEXT) LIMIT 1), size + 1) AS BLOB) AS successor
-    FROM suspects
+    SELECT segid, term AS stale, (
+      SELECT CAST('0' || term AS BLOB) FROM search_vocabulary
+      WHERE term >= CAST(substr(page.term, 2) AS TEXT) LIMIT 1) AS successor
+    FROM search_index_idx page WHERE segid IN segments AND term IN prefixes
   )
   SELECT segid, hex(stale) AS stale, hex(successor) AS successor,
-    EXISTS (
+    successor IS NULL OR EXISTS (
       SELECT 1 FROM search_index_idx later
-      WHERE later.segid = successors.segid AND term > stale AND term <= successor) AS isSpare
-  FROM successors WHERE substr(successor, 1, length(stale)) IS NOT stale`;
+      WHERE later.segid = suspects.segid AND term > stale AND term <= successor) AS isSpare
+  FROM suspects WHERE substr(successor, 1, length(stale)) IS NOT stale`;
 
 interface StaleKey {
   segid: number;

@@ -1,6 +1,7 @@
 import { MAX_SEARCH_RESULTS } from "@/packages/constants/limits";
 
 import type { Sql } from "../db/database";
+import { asBeginning, LONGEST_BEGINNING, MULTIPLES } from "./beginnings";
 import type { Clause } from "./query";
 
 /** A memory's key, its best part, and that part's BM25 score, where lower is better. */
@@ -15,7 +16,8 @@ const SHORTEST_WHOLE_WORD = 3;
 // The weights are for heading, tags and text. Tags score high already, from their part being short.
 const RANK = `
   WITH shortlist AS MATERIALIZED (
-    SELECT rowid AS id, bm25(search_index, 10, 0.5, 1) AS score FROM search_index(?1)
+    SELECT rowid AS id, bm25(search_index, 10, 0.5, 1, ${MULTIPLES}) AS score
+    FROM search_index(?1)
     WHERE ?2 IS NULL OR rowid >> 16 IN (SELECT value FROM json_each(?2))
     ORDER BY score LIMIT ?3
   ), best AS (
@@ -32,12 +34,18 @@ const RANK = `
 
 /** Terms hold no quotes, so nothing that the owner types can become FTS5 syntax. */
 function toExpression({ spellings, isPrefix }: Clause): string {
-  const phrases = spellings.flatMap((terms) => {
+  const phrases = spellings.flatMap((terms, at) => {
     const phrase = `"${terms.join(" ")}"`;
     if (!isPrefix) return phrase;
+    const letters = Array.from(terms[terms.length - 1]).length;
+    if (terms.length > 1) {
+      // The "t" of "don't" would gather every word in t, and the closed-up spelling covers the rest.
+      const isCovered = letters < LONGEST_BEGINNING && at < spellings.length - 1;
+      return isCovered ? phrase : `${phrase}*`;
+    }
+    const prefix = letters > LONGEST_BEGINNING ? `${phrase}*` : `"${asBeginning(terms[0])}"`;
     // A whole word scores twice, so "cat" is not buried under every "catalogue".
-    const mayBeWhole = terms.length === 1 && terms[0].length >= SHORTEST_WHOLE_WORD;
-    return mayBeWhole ? [phrase, `${phrase}*`] : `${phrase}*`;
+    return letters >= SHORTEST_WHOLE_WORD ? [phrase, prefix] : prefix;
   });
   return `(${phrases.join(" OR ")})`;
 }

@@ -1,3 +1,4 @@
+import * as fc from "fast-check";
 import { beforeEach, expect, test, vi } from "vitest";
 
 import { openTestNotebook } from "@/test/fakes/device";
@@ -103,6 +104,21 @@ test("the best match is kept however old, and equal ones go by date, not order o
   const [first, ...rest] = await search("pears");
   expect(first.card.id).toBe(best);
   expect(rest.map(({ card }) => card.capturedAt)).toEqual(days.sort((a, b) => b - a).slice(0, 49));
+});
+
+test("a short prefix is ranked just as FTS5 would rank it from every mention", async () => {
+  const words = ["the", "then", "that", "to", "tea", "a", "and", "rain"];
+  const body = fc.array(fc.constantFrom(...words), { minLength: 1, maxLength: 300, size: "max" });
+  await notebook.db.all("CREATE VIRTUAL TABLE temp.plain USING fts5 (id UNINDEXED, body)");
+  for (const [time, picked] of fc.sample(body, 70).entries()) {
+    const text = picked.join(" ");
+    await notebook.db.all("INSERT INTO plain VALUES (?, ?)", await note(text, "", time), text);
+  }
+  for (const prefix of ["t", "th", "rai"]) {
+    const statement = "SELECT id FROM plain(?) ORDER BY bm25(plain), rowid DESC LIMIT 50";
+    const expected = await notebook.db.all(statement, `${prefix}*`);
+    expect(await idsFor(prefix)).toEqual(expected.map(({ id }) => id));
+  }
 });
 
 test("a snippet starts near its match, at a whole word", async () => {

@@ -39,7 +39,7 @@ function cutAfter(text: string, from: number): number {
 /** The stretch of the text around its matches, exactly as it was written. */
 export function cutSnippet(text: string, clauses: Clause[]): Snippet {
   const matches = findMatches(text, clauses);
-  const anchor = anchorOf(matches);
+  const anchor = clauses.length > 1 ? anchorOf(matches) : matches.at(0);
   const isInView = !anchor || anchor.start <= LEAD_CHARS || anchor.end <= CHARS_IN_VIEW;
   const from = isInView ? 0 : cutAfter(text, anchor.start - LEAD_CHARS);
   const to = cutAfter(text, from + SNIPPET_CHARS);

@@ -1,6 +1,6 @@
 import type { TextRange } from "@/packages/types/model";
 
-import { fold, isAscii, JOINER } from "./fold";
+import { fold, JOINER } from "./fold";
 
 /** A term, with its place in the folded text. */
 export interface Token extends TextRange {
@@ -20,6 +20,8 @@ const SYLLABLE = `[\\u1100-\\u115f][\\u1160-\\u11ff]*|[${JAMO}]`;
 const LETTER = "[\\p{L}\\p{M}\\p{N}]";
 const FLAG = "[\\u{1f1e6}-\\u{1f1ff}]{2}";
 
+// Once folded, Latin text is ASCII but for its quotes and dashes, and a plain pattern is far faster.
+const NEEDS_UNICODE = /[^\0-\x7f\u2000-\u206f]/;
 const ASCII_TOKEN = /[a-z0-9]+/g;
 const ANY_TOKEN = new RegExp(
   `(?:[a-z0-9]|(?![\\0-\\x7f${UNSPACED_SCRIPTS}${JAMO}])${LETTER})+|(${SYLLABLE}|${LETTER})|${FLAG}|\\p{So}|[\\u{1f300}-\\u{1faff}]`,
@@ -33,7 +35,7 @@ const CLITICS = [
   /^[\u0648\u05d5](?=...)/,
   /^\u05d5?[\u05d1\u05d4\u05dc](?=...)/,
 ];
-const MAY_HAVE_VARIANTS = /[-\u05d0-\u064a]/;
+const ARABIC_OR_HEBREW = /[\u05d0-\u064a]/;
 const JOINED_DIGITS = /^\d-\d$/;
 
 /**
@@ -42,7 +44,7 @@ const JOINED_DIGITS = /^\d-\d$/;
  */
 export function tokenize(folded: string): Token[] {
   const tokens: Token[] = [];
-  const pattern = isAscii(folded) ? ASCII_TOKEN : ANY_TOKEN;
+  const pattern = NEEDS_UNICODE.test(folded) ? ANY_TOKEN : ASCII_TOKEN;
   let runEnd: number | null = null;
   for (let match = pattern.exec(folded); match; match = pattern.exec(folded)) {
     const isUnspaced = match[1] !== undefined;
@@ -76,11 +78,10 @@ export function closeUp(folded: string, tokens: Token[]): Token[] {
 
 /** The other spellings under which these words are found. */
 export function variantsOf(folded: string, tokens: Token[]): Token[] {
-  if (!MAY_HAVE_VARIANTS.test(folded)) return [];
-  const written = new Set(tokens);
-  const variants = closeUp(folded, tokens).filter((token) => !written.has(token));
+  const closed = folded.includes(JOINER) ? closeUp(folded, tokens) : [];
+  const variants = closed.filter(({ term, start, end }) => term.length < end - start);
+  if (!ARABIC_OR_HEBREW.test(folded)) return variants;
   for (const token of tokens) {
-    if (!MAY_HAVE_VARIANTS.test(token.term)) continue;
     for (const term of new Set(CLITICS.map((clitic) => token.term.replace(clitic, "")))) {
       if (term !== token.term) variants.push({ ...token, term });
     }
@@ -91,7 +92,7 @@ export function variantsOf(folded: string, tokens: Token[]): Token[] {
 /** A text as the index holds it. Every term has a space on each side, so `instr` can find one too. */
 export function toTerms(text: string): { terms: string; variants: string } {
   const folded = fold(text);
-  if (isAscii(folded) && !folded.includes(JOINER)) {
+  if (!NEEDS_UNICODE.test(folded) && !folded.includes(JOINER)) {
     return { terms: ` ${folded.match(ASCII_TOKEN)?.join(" ") ?? ""} `, variants: "" };
   }
   const tokens = tokenize(folded);
