@@ -1,10 +1,9 @@
 import { useEffect, useState } from "react";
 
+import { SEARCH_DEBOUNCE_MS } from "@/packages/constants/limits";
 import { searchMemories, type SearchHit } from "@/packages/lib/search/search";
 
 import { useLive, type Live } from "./use-live";
-
-const DEBOUNCE_MS = 150;
 
 /** Hits, with the query that they answer. */
 export interface SearchResults {
@@ -17,7 +16,7 @@ export function useSearch(typed: string): Live<SearchResults> {
   const wanted = typed.trim();
   const [query, setQuery] = useState(wanted);
   useEffect(() => {
-    const timer = setTimeout(() => setQuery(wanted), wanted ? DEBOUNCE_MS : 0);
+    const timer = setTimeout(() => setQuery(wanted), wanted ? SEARCH_DEBOUNCE_MS : 0);
     return () => clearTimeout(timer);
   }, [wanted]);
 

@@ -13,8 +13,8 @@ import { Badge } from "../ui/badge";
 import { Marked } from "../ui/marked";
 import { Text } from "../ui/text";
 
-// A headline this short fits its two lines on any phone, so its marks are in view.
-const SHORT_HEADLINE_CHARS = 32;
+// So much of a headline fits its two lines on any phone.
+const CHARS_IN_VIEW = 28;
 
 export function HitCard({ hit, query }: { hit: SearchHit; query: string }): ReactNode {
   const screens = useScreens();
@@ -23,8 +23,9 @@ export function HitCard({ hit, query }: { hit: SearchHit; query: string }): Reac
   const label = SOURCE_LABELS[field];
   const time = startMs === null ? null : formatDuration(startMs);
 
+  const titleMarks = findMarks(headline, query);
   const repeatsHeadline =
-    snippet.text === headline && headline.length <= SHORT_HEADLINE_CHARS && !time;
+    snippet.text === headline && !time && titleMarks.every(({ end }) => end <= CHARS_IN_VIEW);
   const excerpt = repeatsHeadline ? { text: rest, marks: findMarks(rest, query) } : snippet;
 
   function open(): void {
@@ -36,7 +37,7 @@ export function HitCard({ hit, query }: { hit: SearchHit; query: string }): Reac
     <MemoryPanel
       card={card}
       when={formatDate(card)}
-      title={<Marked text={headline} marks={findMarks(headline, query)} />}
+      title={<Marked text={headline} marks={titleMarks} />}
       badge={<Badge tone="soft" label={label} />}
       excerpt={
         excerpt.text && (
