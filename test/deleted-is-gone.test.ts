@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 
 import { discardDraft, keepDraft } from "@/packages/lib/capture/drafts";
 import { editMemory, saveNote } from "@/packages/lib/capture/notes";
+import { compactAfterErasing } from "@/packages/lib/db/compact";
 import { importFile } from "@/packages/lib/imports/import-file";
 import { deleteMemory } from "@/packages/lib/memories/delete";
 import { addTag, removeTag } from "@/packages/lib/tagging/tags";
@@ -72,6 +73,8 @@ test("a deleted memory leaves no row, no file, and no word in the database or it
   await deleteMemory(notebook, id);
   expect(wordsOnDisk(notebook, [...words, id])).toEqual([]);
   expect(device.files.stored.size).toBe(0);
+  // Until then one row, with no words in it, says that a compaction is due.
+  await compactAfterErasing(notebook);
   expect(await rowCounts(notebook)).toEqual(before);
   expect(await findNotebookFaults(notebook)).toEqual([]);
 });
