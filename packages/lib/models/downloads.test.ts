@@ -30,6 +30,7 @@ test("a download needs its size and 500 MB, beside the room promised to other do
 
 test("nothing is requested at launch, nor for a model that the device cannot run", async () => {
   const first = await openTestNotebook();
+  await first.jobs.idle();
   const fetchRange = vi.spyOn(first.device.models, "fetchRange");
   const { downloads, device } = await relaunch(first);
   device.models.catalog[0].unsupported = "Not here";
