@@ -6,8 +6,9 @@ import { seat } from "./seating";
 import { each, sampleOf, type Steps } from "./steps";
 import { NODE_SPACING } from "./types";
 
-const MOST_FOLLOWERS = 200;
+const MOST_FOLLOWERS = 500;
 const LEAST_SHARE = 0.02;
+const SLACK = 2 * NODE_SPACING;
 const PICTURES_BEFORE_RESTING = 8;
 
 /** A node that goes some share of the way that the leader goes. */
@@ -87,11 +88,12 @@ export function* sendBack(scene: Scene, grid: Grid, released: number): Steps {
     pullY += y[node] - y[released];
     resistance += 1 - (shares.get(node) ?? 0);
   }
-  if (Math.hypot(pullX, pullY) <= NODE_SPACING * resistance) return;
+  const tautness = 1 - SLACK / Math.hypot(pullX, pullY);
+  const stride = tautness > 0 ? tautness / resistance : 0;
 
   const moving = followers.map(({ node }) => node);
   yield* each(moving, grid.remove);
-  lead(scene, followers, pullX / resistance, pullY / resistance);
+  lead(scene, followers, pullX * stride, pullY * stride);
   yield* seat(scene, grid, moving);
   yield* arrive(scene, moving);
 }

@@ -2,7 +2,7 @@ import type { Points } from "./types";
 
 const NONE = -1;
 // Keeps a pile of nodes on one spot from costing the square of its size.
-const MOST_FOUND = 16;
+const MOST_FOUND = 48;
 
 /** Finds the nodes within a fixed reach of a point. */
 export interface Grid {
@@ -53,8 +53,7 @@ export function createGrid({ x, y }: Points, reach: number, capacity: number): G
         for (let node = firstInCell[cell]; node !== NONE; node = nextInCell[node]) {
           const dx = x[node] - pointX;
           const dy = y[node] - pointY;
-          if (dx * dx + dy * dy >= squaredReach) continue;
-          found[count++] = node;
+          if (dx * dx + dy * dy < squaredReach) found[count++] = node;
           if (count === MOST_FOUND) return count;
         }
       }

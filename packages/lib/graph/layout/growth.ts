@@ -5,11 +5,14 @@ import { scatter, stepAside, type Scene } from "./scene";
 import { each, type Steps } from "./steps";
 import { NODE_SPACING, UNSETTLED } from "./types";
 
-const LARGEST_TOWED_ISLAND = 200;
+const FEWEST_FOR_A_FRESH_START = 30;
+// A larger island is a part of the map that the owner knows, so it stays, at the price of a long link.
+const LARGEST_TOWED_ISLAND = 12;
 const NEAR_ENOUGH = 6 * NODE_SPACING;
 
 const GROWTH_BETWEEN_SHIFTS = 0.004;
 const LEAST_SHIFT = 0.003;
+const MOST_SHIFT_PER_MEMORY = 0.9 * NODE_SPACING;
 const GROWN_NOTEBOOK = 300;
 const SUDDEN_GROWTH = 0.04;
 
@@ -21,40 +24,57 @@ export interface Changes {
   unsettledCount: number;
   unsettledMemories: number;
   memories: number;
+  /** Of the nodes that have links. Orphans give a map no shape that is worth keeping. */
+  linked: { old: number; new: number };
 }
 
 export function* findChanges({ graph, x, y, isPinned, settledLinks }: Scene): Steps<Changes> {
-  const changes: Changes = { newcomers: [], unsettledCount: 0, unsettledMemories: 0, memories: 0 };
+  const changes: Changes = {
+    newcomers: [],
+    unsettledCount: 0,
+    unsettledMemories: 0,
+    memories: 0,
+    linked: { old: 0, new: 0 },
+  };
   yield* each(graph.ranked, (node) => {
     const isMemory = graph.isMemory[node];
     const links = linkCount(graph, node);
     const isPlaced = !Number.isNaN(x[node] + y[node]);
     const isOnItsWay = settledLinks[node] === UNSETTLED;
     const isRelinked = isMemory && !isOnItsWay && links > settledLinks[node];
+    const isNewcomer = !isPlaced || (isRelinked && !isPinned[node]);
     changes.memories += isMemory;
+    if (links > 0) changes.linked[isNewcomer ? "new" : "old"]++;
     settledLinks[node] = links;
-    if (isPlaced && (isPinned[node] || !(isOnItsWay || isRelinked))) return;
+    if (!isNewcomer && (!isOnItsWay || isPinned[node])) return;
 
     isPinned[node] = 0;
     settledLinks[node] = UNSETTLED;
     changes.unsettledCount++;
     changes.unsettledMemories += isMemory;
-    if (!isPlaced || isRelinked) changes.newcomers.push(node);
+    if (isNewcomer) changes.newcomers.push(node);
   });
   return changes;
 }
 
+/** True where so much is new, as after a restore, that the old positions would only be in the way. */
+export function needsFreshStart({ newcomers, linked }: Changes, nodeCount: number): boolean {
+  const isMostlyNew = linked.new > Math.max(linked.old, FEWEST_FOR_A_FRESH_START);
+  return isMostlyNew || newcomers.length === nodeCount;
+}
+
 /**
- * How far settled nodes may shift to make room, as a share of the map's radius. A young map is
- * still finding its shape. A grown one shifts too little to see, and only every so many memories,
- * which is just enough for it to widen as fast as it fills.
+ * How far settled nodes may shift to make room. A young map is still finding its shape. A grown
+ * one shifts too little to see, and only every so many memories, which is just enough for it to
+ * widen as fast as it fills.
  */
-export function allowedShift({ memories, unsettledMemories }: Changes): number {
+export function allowedShift({ memories, unsettledMemories }: Changes, radius: number): number {
   const shiftsBy = (count: number) => Math.floor(Math.log(count) / GROWTH_BETWEEN_SHIFTS);
   if (shiftsBy(memories) === shiftsBy(memories - unsettledMemories)) return 0;
   const growth = unsettledMemories / memories;
   const youth = Math.max(0, 1 - memories / GROWN_NOTEBOOK);
-  return LEAST_SHIFT + 2 * growth * youth + 2 * Math.max(0, growth - SUDDEN_GROWTH);
+  const share = LEAST_SHIFT + 2 * growth * youth + 2 * Math.max(0, growth - SUDDEN_GROWTH);
+  return Math.min(share * (radius + NODE_SPACING), unsettledMemories * MOST_SHIFT_PER_MEMORY);
 }
 
 /** The nodes of small islands that newcomers have joined to something larger. */

@@ -58,6 +58,7 @@ export function createLayout(graph: LayoutGraph, saved?: Placement): Layout {
       return false;
     },
     hold(node, heldX, heldY) {
+      if (Number.isNaN(scene.x[node])) [scene.x[node], scene.y[node]] = [heldX, heldY];
       x[node] = heldX;
       y[node] = heldY;
       isPinned[node] = 1;

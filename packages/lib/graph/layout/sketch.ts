@@ -8,6 +8,14 @@ const SCATTER_SHARE = 0.3;
 
 const radiusFor = (nodeCount: number) => 1.5 * NODE_SPACING * Math.sqrt(nodeCount);
 
+/** By node, and shared by all components, since there may be thousands. */
+interface Scratch {
+  hops: Int32Array;
+  /** Their product. */
+  hopsToPoles: Float64Array;
+  along: Int32Array;
+}
+
 /**
  * Lays a component along two axes, each between two nodes that are far apart, as FastMap does.
  * Chains and branches then start untangled, which forces alone would take many ticks to achieve.
@@ -42,13 +50,6 @@ function* layAlongAxes({ graph, x, y }: Scene, members: number[], scratch: Scrat
     const scale = radiusFor(members.length) / 2 / Math.max(deviation, 1);
     yield* each(members, (node) => void (axis[node] += (along[node] - mean) * scale));
   }
-}
-
-interface Scratch {
-  hops: Int32Array;
-  /** Their product. */
-  hopsToPoles: Float64Array;
-  along: Int32Array;
 }
 
 /** Rough first positions: the largest component in the middle, and the others in a spiral round it. */

@@ -23,6 +23,18 @@ export function* each<Item>(items: ArrayLike<Item>, visit: Visit<Item>): Steps {
   for (let next = 0; next < items.length; yield "pause") next = visitSome(items, next, visit);
 }
 
+/** As `filter`, with pauses. */
+export function* select(
+  nodes: ArrayLike<number>,
+  isWanted: (node: number) => boolean,
+): Steps<number[]> {
+  const wanted: number[] = [];
+  yield* each(nodes, (node) => {
+    if (isWanted(node)) wanted.push(node);
+  });
+  return wanted;
+}
+
 /** At most `limit` items, evenly spread over the list. */
 export function sampleOf(items: ArrayLike<number>, limit: number): number[] {
   const stride = Math.max(1, items.length / limit);

@@ -5,11 +5,15 @@ import type { Points } from "../types";
 
 const STIFFNESS = 0.4;
 
-/** Pushes apart those of `nodes` that are nearer to each other than `currentGap` says. */
+/**
+ * Pushes apart those of `nodes` that are nearer to each other than `currentGap` says. With
+ * `shares`, each node asks for only that much of the gap.
+ */
 export function collisionForce(
   points: Points,
   nodes: ArrayLike<number>,
   currentGap: () => number,
+  shares?: Float64Array,
 ): Force {
   const { x, y } = points;
   const pushX = new Float64Array(x.length);
@@ -30,7 +34,9 @@ export function collisionForce(
           const other = found[at];
           const dx = nodeX - x[other];
           const dy = nodeY - y[other];
-          const strength = STIFFNESS * (gap / Math.sqrt(dx * dx + dy * dy + 1e-6) - 1);
+          const wanted = shares ? (gap * (shares[node] + shares[other])) / 2 : gap;
+          const strength = STIFFNESS * (wanted / (Math.sqrt(dx * dx + dy * dy) || 1) - 1);
+          if (strength < 0) continue;
           sumX += dx * strength;
           sumY += dy * strength;
           pushX[other] -= dx * strength;

@@ -1,10 +1,10 @@
 import type { Steps } from "../steps";
 
-const LARGEST_DIRECT_SIDE = 6;
+const LARGEST_DIRECT_SIDE = 10;
 const ROWS_BETWEEN_PAUSES = 16;
 // What a cell's own charge adds to its potential: on a lattice, and beyond the coarser grid's share.
 const OWN_POTENTIAL = 1.6;
-const OWN_DETAIL = 4;
+const OWN_DETAIL = 3;
 
 /** The potential of a unit charge, by the square of its distance in cells. */
 const BY_SQUARED_DISTANCE = Array.from({ length: 2 * LARGEST_DIRECT_SIDE ** 2 }, (_, squared) =>
