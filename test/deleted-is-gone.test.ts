@@ -21,7 +21,7 @@ function wordsOnDisk({ device }, words) {
 async function rowCounts({ db }) {
   const tables = await db.all(
     `SELECT name FROM pragma_table_list
-     WHERE type = 'table' AND name NOT LIKE 'sqlite%' AND name != 'memory_counts'`,
+     WHERE type = 'table' AND name NOT LIKE 'sqlite%' AND name != 'memory_counts' ORDER BY name`,
   );
   return Promise.all(tables.map(({ name }) => db.first(`SELECT count(*) AS ${name} FROM ${name}`)));
 }
