@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
 import { MAX_NOTE_CHARS } from "@/packages/constants/limits";
@@ -28,6 +28,7 @@ describe("tags", () => {
     ["Maya Birthday Ideas", ["maya"]],
     ["Rose bushes need pruning. Mark the date. Repotted the fern.", []],
     ["Mark called.", ["mark"]],
+    ["Trip to China\n- [ ] Call Frank\n- [ ] Gas Bill", ["china", "frank"]],
     ["- [ ] Halloumi\n- [x] Courgettes\n- [ ] Ring **Helen**", ["helen"]],
     ["Shopping\nHummus\nQuinoa", []],
     ["CORNER GROCER\nMILK 1.20\nTOTAL 1.20\nCASH 5.00\nTOTAL VAT 0.00\nCOME AGAIN", []],

@@ -1,11 +1,12 @@
 import { wordSet } from "../word-set";
 
 /** Everyday nouns that the dictionary, drawn from older American print, lacks or reads otherwise. */
-export const NEWER_NOUNS = wordSet(`
+export const EXTRA_NOUNS = wordSet(`
   app blog broadband data dataset download ebook email emoji gym hashtag inbox internet login media
   meetup newsletter password physio playlist podcast screenshot selfie smartphone sourdough
   spreadsheet standup startup takeaway tram upload voicemail webinar webpage website wifi workflow
-  api atm ceo cv faq gps id med pdf sms tv url usb`);
+  api atm ceo cv faq gps id med pdf sms tv url usb
+  boardwalk holly hyacinth lorry patty reed rosemary ruby tiara viola`);
 
 /** These stand before a person's name and are no part of it. */
 export const TITLES = wordSet(`

@@ -19,6 +19,7 @@ import { isInitial, isOrdinary, wordAfter, wordBefore, type Word } from "./words
 type Guess = EntityKind | undefined;
 
 const PERSONAL_PRONOUN = /^(?:s?he|his|her|him)$/;
+const PRONOUN_REACH = 5;
 const PLACE_ENDING = /..(?:abad|borough|burgh?|bury|chester|mouth|polis|shire|stan|town|ville)$/;
 const LAW_COURT = /(?:crown|district|high|superior|supreme) court|court of/;
 const SURNAME = /^(?:mc|o').|..(?:son|sen|stein|sk[iy]|ez|ov|ova)$/;
@@ -66,11 +67,13 @@ function kindFromNeighbours(words: Word[], { from, to }: Span): Guess {
   if (before?.parts[0] === "DT" || isOrdinary(name[0])) return undefined;
   if (before && (BEFORE_PEOPLE.has(before.key) || before.classes[0] === "Actor")) return "person";
   if (AFTER_PEOPLE.has(after?.key ?? "")) return "person";
+  // "Tamsyn lost her keys": the pronoun has nobody else to stand for.
   const isSubject = !/^(?:IN|TO)$/.test(before?.parts[0] ?? "") || before?.key === "that";
   const pronoun = words.findIndex(
     ({ key, kind }) => kind === "person" || PERSONAL_PRONOUN.test(key),
   );
-  return isSubject && pronoun >= to && !words[pronoun].kind ? "person" : undefined;
+  const isNear = pronoun >= to && pronoun - to < PRONOUN_REACH;
+  return isSubject && isNear && !words[pronoun].kind ? "person" : undefined;
 }
 
 function kindFromSpelling(name: Word[]): Guess {

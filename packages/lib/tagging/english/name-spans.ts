@@ -1,4 +1,5 @@
 import {
+  BEFORE_PEOPLE,
   JOURNEYS,
   ORGANIZATION_HEADS,
   PARTICLES,
@@ -15,6 +16,7 @@ import {
   isOrdinary,
   looksInflected,
   wordAfter,
+  wordBefore,
   type Word,
 } from "./words";
 
@@ -84,9 +86,13 @@ function standsAsName(words: Word[], at: number, inTitle: boolean): boolean {
     if (word.kind === "person" && !isOrdinary(next)) return true;
     if (!inTitle && isUsuallyProper(word) && leadsToHead(words, at)) return word.parts[0] !== "VB";
   }
-  // "Mark called" and "Rose's", but not "Mark the date" or "Rose bushes".
+  // "Mark called" and "Trip to China", but not "Mark the date" or "Gas Bill".
   if (!word.kind || !isUsuallyProper(word)) return false;
-  return word.ending !== "" || (next ? VERB_AFTER_SUBJECT.test(next.parts[0]) : at === 0);
+  if (word.ending) return true;
+  if (next && !isFunctionWord(next)) return VERB_AFTER_SUBJECT.test(next.parts[0]);
+  const before = wordBefore(words, at);
+  if (!before) return !next || VERB_AFTER_SUBJECT.test(next.parts[0]);
+  return BEFORE_PEOPLE.has(before.key) || isFunctionWord(before);
 }
 
 function startsName(words: Word[], at: number, inTitle: boolean): boolean {

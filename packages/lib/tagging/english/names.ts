@@ -82,8 +82,11 @@ export function findNames(words: Word[]): (Mention & Span)[] {
   shareKinds(words, spans);
   return spans.map(({ from, to, kind }) => {
     const first = words[from];
-    const doubts = [first.opens || inTitle, isOrdinary(first), kind === "topic"].filter(Boolean);
-    const isGuess = to - from === 1 && doubts.length > 1;
+    const isDoubtful =
+      kind === "topic"
+        ? first.opens || inTitle || isOrdinary(first)
+        : first.opens && isOrdinary(first);
+    const isGuess = to - from === 1 && isDoubtful;
     return { from, to, kind, name: spell(words.slice(from, to)), isGuess };
   });
 }
