@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { useShowOnTimeline } from "@/packages/hooks/timeline-filter";
 import type { Tagging } from "@/packages/lib/tagging/tags";
 import type { IconName } from "@/packages/types/icon";
 import type { EntityKind } from "@/packages/types/model";
 
 import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
-import { Touchable } from "../ui/touchable";
+import { TimelineLink } from "./timeline-link";
 
 const KINDS: { kind: EntityKind; heading: string; icon: IconName }[] = [
   { kind: "person", heading: "People", icon: "person" },
@@ -18,7 +17,6 @@ const KINDS: { kind: EntityKind; heading: string; icon: IconName }[] = [
 ];
 
 export function EntityList({ entities }: Pick<Tagging, "entities">): ReactNode {
-  const showOnTimeline = useShowOnTimeline();
   if (entities.length === 0) return null;
 
   return (
@@ -28,7 +26,7 @@ export function EntityList({ entities }: Pick<Tagging, "entities">): ReactNode {
         if (ofKind.length === 0) return null;
         return (
           <View key={kind} role="group" aria-label={heading} className="flex-row items-start gap-3">
-            <View className="min-h-11 min-w-20 flex-row items-center gap-2">
+            <View className="min-h-11 min-w-28 flex-row items-center gap-2">
               <Icon name={icon} size={16} tone="soft" />
               <Text variant="meta" tone="soft">
                 {heading}
@@ -36,17 +34,7 @@ export function EntityList({ entities }: Pick<Tagging, "entities">): ReactNode {
             </View>
             <View className="flex-1 flex-row flex-wrap gap-x-4">
               {ofKind.map(({ name, tagName }) => (
-                <Touchable
-                  key={tagName}
-                  label={name}
-                  accessibilityHint="Shows its memories on the Timeline"
-                  className="max-w-full justify-center"
-                  onPress={() => showOnTimeline(tagName)}
-                >
-                  <Text variant="chip" tone="ai" numberOfLines={2}>
-                    {name}
-                  </Text>
-                </Touchable>
+                <TimelineLink key={tagName} name={name} tagName={tagName} tone="ai" />
               ))}
             </View>
           </View>

@@ -59,11 +59,11 @@ export function TagPanel({ detail: { memory, jobs } }: { detail: MemoryDetail })
         </View>
       </View>
       <EntityList entities={value.entities} />
-      <View className="flex-row flex-wrap gap-2">
+      <View className="-mx-4 flex-row flex-wrap">
         <Button
           label="Show in graph"
           icon="hub"
-          variant="outlined"
+          variant="plain"
           onPress={() =>
             screens.navigate("Tabs", { screen: "Graph", params: { memoryId } }, { pop: true })
           }
@@ -71,7 +71,7 @@ export function TagPanel({ detail: { memory, jobs } }: { detail: MemoryDetail })
         <Button
           label="Re-run tagging"
           icon="refresh"
-          variant="outlined"
+          variant="plain"
           disabled={isTagging}
           haptic="light"
           onPress={() => attempt(rerunTagging(notebook, memoryId))}
