@@ -20,10 +20,10 @@ const FIRST_MAIN_PART = 1;
 const FIRST_VERSION_PART = 2;
 export const LAST_PART = 0xffff;
 
-// Nearly every memory fits in one part, and this bounds what a new sentence has to rewrite.
-const PART_CHARS = 6000;
-// A PDF's text never changes, and a book is deleted far sooner from a few large parts.
-const PDF_PART_CHARS = 60_000;
+// A long text is erased far sooner from a few large parts, as each holds its common words anew.
+const PART_CHARS = 60_000;
+// But a transcript's last part is rewritten for each new sentence.
+const TRANSCRIPT_PART_CHARS = 6000;
 const LONGEST_PASSAGE = 1000;
 
 const FIELDS: Record<RecognitionSource, SearchField> = {
@@ -61,12 +61,13 @@ export function packParts(first: number, passages: Passage[]): Parts {
   let filling: Passage[] = [];
   let chars = Infinity;
   for (const passage of passages) {
-    if (chars >= (passage[0] === "pdf" ? PDF_PART_CHARS : PART_CHARS)) {
+    const [field, segment, content] = passage;
+    if (chars >= (segment === null ? PART_CHARS : TRANSCRIPT_PART_CHARS)) {
       parts.set(first + parts.size * 2, (filling = []));
       chars = 0;
     }
     filling.push(passage);
-    if (passage[0] !== "title") chars += passage[2].length;
+    if (field !== "title") chars += content.length;
   }
   return parts;
 }

@@ -6,6 +6,7 @@ import { findIndexFaults } from "@/test/support/index-faults";
 
 import { insertMediaMemory } from "../capture/new-memory";
 import { editMemory, insertNote } from "../capture/notes";
+import { deleteMemory } from "../memories/delete";
 import { readDetail } from "../memories/detail";
 import { addRecognizedText, addVersion, showVersion } from "../memories/versions";
 import { changeSettings } from "../settings";
@@ -142,6 +143,14 @@ test("a transcript is found as it grows, and a late window costs no more than an
   expect(await search("w119x")).toMatchObject([{ startMs: 119_000 }]);
   expect(await idsFor("w0x w119x")).toEqual([id]);
   expect(await idsFor("meeting")).toEqual([id]);
+});
+
+test("a note of one enormous word is found by its start, and can be deleted", async () => {
+  for (const body of ["x7".repeat(99_000), "x7-".repeat(20_000)]) {
+    const id = await note(body);
+    expect(await idsFor("x7".repeat(50))).toEqual([id]);
+    await deleteMemory(notebook, id);
+  }
 });
 
 test("a memory's row takes its index with it", async () => {

@@ -12,12 +12,13 @@ export interface Snippet {
 const LEAD_CHARS = 24;
 const CHARS_IN_VIEW = 64;
 const SNIPPET_CHARS = 200;
+const ANCHORS_TRIED = 200;
 const CONTINUES_A_CHARACTER = /^[\p{M}\u200d\udc00-\udfff]/u;
 
 /** The first match from which the most clauses are in view. */
 function anchorOf(matches: Match[]): Match | undefined {
   let best = { anchor: matches.at(0), clauses: 1 };
-  matches.forEach((anchor, from) => {
+  matches.slice(0, ANCHORS_TRIED).forEach((anchor, from) => {
     const seen = new Set<number>();
     for (let at = from; matches[at]?.start < anchor.start + CHARS_IN_VIEW; at++) {
       seen.add(matches[at].clause);

@@ -38,6 +38,13 @@ const CLITICS = [
 const ARABIC_OR_HEBREW = /[\u05d0-\u064a]/;
 const JOINED_DIGITS = /^\d-\d$/;
 
+// A pasted key or hash is known by its start, and erasing a term costs the square of its length.
+const LONGEST_TERM = 64;
+
+function toTerm(word: string): string {
+  return word.length > LONGEST_TERM ? Array.from(word).slice(0, LONGEST_TERM).join("") : word;
+}
+
 /**
  * Cuts folded text into words and emoji. A script with no spaces between its words gives a token
  * for each character, so that a word is a phrase of them, and a gap where the run ends.
@@ -53,7 +60,7 @@ export function tokenize(folded: string): Token[] {
       const goesOn = isUnspaced && (between === "" || between === JOINER);
       if (!goesOn) tokens.push({ term: GAP, start: runEnd, end: runEnd });
     }
-    tokens.push({ term: match[0], start: match.index, end: pattern.lastIndex });
+    tokens.push({ term: toTerm(match[0]), start: match.index, end: pattern.lastIndex });
     runEnd = isUnspaced ? pattern.lastIndex : null;
   }
   if (runEnd !== null) tokens.push({ term: GAP, start: runEnd, end: runEnd });
@@ -68,10 +75,15 @@ export function closeUp(folded: string, tokens: Token[]): Token[] {
     const isJoined =
       before?.end === token.start - 1 &&
       folded[before.end] === JOINER &&
+      before.term !== GAP &&
       !JOINED_DIGITS.test(folded.slice(before.end - 1, token.start + 1)) &&
-      tokenize(tokens[at - 1].term + token.term)[0].term === tokens[at - 1].term + token.term;
+      tokenize(tokens[at - 1].term + token.term).length === 1;
     if (!isJoined) return void closed.push(token);
-    closed[closed.length - 1] = { ...before, term: before.term + token.term, end: token.end };
+    closed[closed.length - 1] = {
+      ...before,
+      term: toTerm(before.term + token.term),
+      end: token.end,
+    };
   });
   return closed;
 }
@@ -93,7 +105,7 @@ export function variantsOf(folded: string, tokens: Token[]): Token[] {
 export function toTerms(text: string): { terms: string; variants: string } {
   const folded = fold(text);
   if (!NEEDS_UNICODE.test(folded) && !folded.includes(JOINER)) {
-    return { terms: ` ${folded.match(ASCII_TOKEN)?.join(" ") ?? ""} `, variants: "" };
+    return { terms: ` ${folded.match(ASCII_TOKEN)?.map(toTerm).join(" ") ?? ""} `, variants: "" };
   }
   const tokens = tokenize(folded);
   const variants = variantsOf(folded, tokens).map(({ term }) => ` ${GAP} ${term} `);
