@@ -51,13 +51,15 @@ export function createLayout(graph: LayoutGraph, saved?: Placement): Layout {
       while (work || touched.size > 0) {
         work ??= answerTouches();
         const step = work.next();
+        const hasPicture = step.value === "picture";
+        isDrawable ||= hasPicture;
         if (step.done) work = undefined;
-        else if (step.value === "picture") return (isDrawable = true);
-        else if (performance.now() >= deadline) return true;
+        else if (hasPicture || performance.now() >= deadline) return true;
       }
       return false;
     },
     hold(node, heldX, heldY) {
+      // The stages take the point from what is shown, but only for a node that they have placed.
       if (Number.isNaN(scene.x[node])) [scene.x[node], scene.y[node]] = [heldX, heldY];
       x[node] = heldX;
       y[node] = heldY;

@@ -186,6 +186,15 @@ describe("from saved positions", () => {
     },
   );
 
+  test("a new memory stays with its island in a map of many", async () => {
+    const weeks = repeat(300, (day) => [`week ${Math.floor(day / 7)}`]);
+    const earlier = await mapOf(weeks);
+    for (const tag of repeat(8, (at) => `week ${6 * at}`)) {
+      const { between } = await mapOf([...weeks, [tag]], earlier);
+      expect(between(300, tag)).toBeLessThan(4 * NODE_SPACING);
+    }
+  });
+
   test("a memory that was placed as an orphan goes to its tags when they arrive", async () => {
     const tagLists = topical(400);
     const [tag] = tagLists[0];

@@ -66,7 +66,7 @@ export function* planStages(
   mainland: number[],
   scope: Scope,
 ): Steps<Stage[]> {
-  const { nodeCount, ranked, isMemory } = scene.graph;
+  const { nodeCount, ranked } = scene.graph;
   const smallness = 1 / (1 + (nodeCount / MIDDLING_NODE_COUNT) ** 2);
   const blend = (key: keyof typeof SMALL_MAP) =>
     LARGE_MAP[key] + (SMALL_MAP[key] - LARGE_MAP[key]) * smallness;
@@ -77,12 +77,12 @@ export function* planStages(
   const isOnMainland = new Uint8Array(nodeCount);
   yield* each(mainland, (node) => void (isOnMainland[node] = 1));
   const charge = blend("charge");
-  const mainlandCharge = charge * mainland.length;
   const gravity = gravityForce(outline, {
     pull: blend("pull"),
     mostPull: blend("mostPull"),
     isOnMainland,
-    mainlandCharge,
+    mainlandCharge: charge * mainland.length,
+    isAllIslands: mainland.length < nodeCount / 10,
   });
   const pulls = [yield* linkForce(scene, outline), gravity];
   const repulsion = repulsionForce(scene, outline, charge, FINE_CELLS_PER_NODE);
@@ -94,14 +94,16 @@ export function* planStages(
   const gap = blend("gap");
   const hubCollision = yield* roomForHubs(scene, outline);
   const collision = collisionForce(scene, ranked, () => gap);
-  const refining = [
-    stage(4, 0.8, 0.3, [...pulls, repulsion, hubCollision]),
-    stage(5, 0.3, 0.03, [...pulls, repulsion, hubCollision, collision]),
-    stage(3, 1, 1, [hubCollision, collision]),
-  ];
-  if (scope === "shift") return refining;
+  const spreading = stage(4, 0.8, 0.3, [...pulls, repulsion, hubCollision]);
+  const everyForce = [...spreading.forces, collision];
+  if (scope === "shift") return [spreading, stage(6, 0.3, 0.1, everyForce)];
 
   // Blurred repulsion is cheap, and lets clusters pass through each other to their places.
   const blurred = repulsionForce(scene, outline, charge, ROUGH_CELLS_PER_NODE);
-  return [stage(16, 1, 1, [...pulls, blurred]), ...refining];
+  return [
+    stage(16, 1, 1, [...pulls, blurred]),
+    spreading,
+    stage(5, 0.3, 0.03, everyForce),
+    stage(3, 1, 1, [hubCollision, collision]),
+  ];
 }

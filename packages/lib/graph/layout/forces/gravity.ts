@@ -14,6 +14,8 @@ export interface Gravity {
   /** 1 for each node of the largest component. */
   isOnMainland: Uint8Array;
   mainlandCharge: number;
+  /** True where even the largest component is too small to set the scale for the rest. */
+  isAllIslands: boolean;
 }
 
 /**
@@ -21,18 +23,20 @@ export interface Gravity {
  * as hard as the mainland repels at its coast, and come to rest there.
  */
 export function gravityForce(outline: Outline, gravity: Gravity): Force {
-  const { pull, mostPull, isOnMainland, mainlandCharge } = gravity;
+  const { pull, mostPull, isOnMainland, mainlandCharge, isAllIslands } = gravity;
   return {
     on: (bodies) => (alpha) => {
       const { x, y, radius } = outline.mainland;
-      const atCoast = Math.max(pull, Math.min(mainlandCharge / (COAST * radius) ** 2, mostPull));
+      const repulsion = mainlandCharge / (COAST * radius) ** 2;
+      const atCoast = isAllIslands ? mostPull : Math.max(pull, Math.min(repulsion, mostPull));
       const mainlandX = alpha * (pull + atCoast * MAINLAND_SQUEEZE);
       const mainlandY = alpha * pull;
       const islandX = alpha * atCoast * (1 + ISLAND_SQUEEZE / 2);
       const islandY = alpha * atCoast * (1 - ISLAND_SQUEEZE / 2);
-      // Or a small mainland would float up out of a sea of islands.
-      const centringX = alpha * atCoast * x;
-      const centringY = alpha * atCoast * y;
+      // The mainland as a whole is pulled as an island is. A small one would otherwise float out
+      // of a sea of islands, and an island that outgrew it would get a jolt.
+      const centringX = (islandX - mainlandX) * x;
+      const centringY = (islandY - mainlandY) * y;
       for (let at = 0; at < bodies.length; at++) {
         const body = bodies[at];
         if (isOnMainland[body.node]) {
