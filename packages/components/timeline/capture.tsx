@@ -62,7 +62,7 @@ export function FirstCapture(): ReactNode {
       heading="Nothing captured yet"
       hint="Whatever you write, say or photograph becomes searchable, and stays on this device."
     >
-      <View className="w-full max-w-md flex-row flex-wrap gap-3">
+      <View className="mb-14 w-full max-w-md flex-row flex-wrap gap-3">
         {WAYS.filter(({ value }) => value !== "library").map(({ value, label, hint, icon }) => (
           <Touchable
             key={value}

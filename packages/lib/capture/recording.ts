@@ -5,6 +5,7 @@ import type { MicrophoneReading, Take, TakeEnd } from "@/packages/types/recorder
 
 import type { Core } from "../core";
 import { explain, isStorageFull, Refusal, STORAGE_FULL } from "../errors";
+import { takeTurns } from "../turns";
 import {
   dropRecording,
   gatherRecordings,
@@ -89,14 +90,9 @@ export async function openRecording(core: Core): Promise<Recording> {
   }));
   const isIn = (...phases: RecordingPhase[]) => phases.includes(state.getState().phase);
   let live: { take: Take; unsaved: UnsavedRecording; checkedAtMs: number } | undefined;
-  let lastTurn: Promise<unknown> = Promise.resolve();
 
   /** One command at a time, so that a double tap or a Stop during Start finds a settled state. */
-  function inTurn<Result>(command: () => Promise<Result>): Promise<Result> {
-    const turn = lastTurn.then(command);
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
+  const inTurn = takeTurns();
 
   async function recover(): Promise<void> {
     // Only the gathering holds a new recording back. What it misses waits for the next launch.

@@ -2,6 +2,8 @@ import type { Instant } from "@/packages/types/model";
 import type { SqlDriver, SqlValue } from "@/packages/types/storage";
 import type { System } from "@/packages/types/system";
 
+import { takeTurns } from "../turns";
+
 /** "memories" is their existence, title and text; "tags" takes in entities and sentiment. */
 export const TOPICS = ["memories", "transcript", "jobs", "tags", "settings", "models"] as const;
 export type Topic = (typeof TOPICS)[number];
@@ -43,13 +45,7 @@ export const EMPTY_THE_LOG = "PRAGMA wal_checkpoint(TRUNCATE)";
 /** Takes turns on one connection, so no query lands inside another caller's transaction. */
 export function createDatabase(driver: SqlDriver, system: System): Database {
   const listeners = new Set<(changes: Change[]) => void>();
-  let lastTurn: Promise<unknown> = Promise.resolve();
-
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
+  const inTurn = takeTurns();
 
   const sql: Sql = {
     all: (statement, ...parameters) => driver.query(statement, parameters),

@@ -5,7 +5,7 @@ import type { Core } from "../core";
 import { Refusal } from "../errors";
 import { changeModels, obstacleTo, readShelf } from "./shelf";
 import { transferModel, USUAL_PACE, type Pace } from "./transfer";
-import { takeTurns } from "./turns";
+import { takeTurns } from "../turns";
 
 export interface Downloads {
   /** Begins a download, or goes on with a failed one. Resolves once it is under way. */
