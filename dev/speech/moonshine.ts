@@ -11,6 +11,8 @@ const START_TOKEN = 1;
 const END_TOKEN = 2;
 // Faster than anyone speaks, so only a model that has lost its way gets there.
 const MAX_TOKENS_PER_SECOND = 8;
+// A token this far below the best adds nothing to the sum of chances.
+const NEGLIGIBLE = 14;
 const CACHE_INPUT = "past_key_values";
 const EMPTY_CACHE_SHAPE = [0, 8, 1, 36];
 
@@ -18,7 +20,9 @@ function likeliest(logits: Float32Array): { token: number; logChance: number } {
   let token = 0;
   for (let at = 1; at < logits.length; at++) if (logits[at] > logits[token]) token = at;
   let total = 0;
-  for (let at = 0; at < logits.length; at++) total += Math.exp(logits[at] - logits[token]);
+  for (let at = 0; at < logits.length; at++) {
+    if (logits[at] > logits[token] - NEGLIGIBLE) total += Math.exp(logits[at] - logits[token]);
+  }
   return { token, logChance: -Math.log(total) };
 }
 

@@ -39,9 +39,11 @@ export function useFollowSpeech(
   }
 
   function catchUp({ animated }: { animated: boolean }): void {
-    const index = spokenAt(sentences, state.getState());
+    const now = state.getState();
+    const index = Math.max(spokenAt(sentences, now), 0);
+    const isUntouched = !now.isPlaying && now.jumps === 0;
     setAway(false);
-    if (sightOf(index) === "whole") return;
+    if (isUntouched || sightOf(index) === "whole") return;
     scrolledAt.current = { byUs: Date.now(), byOwner: 0 };
     void list.current?.scrollToIndex({ index, viewPosition: 0.25, animated: animated && !isStill });
   }

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useRef, type ReactElement, type ReactNode } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { useFollowSpeech } from "@/packages/hooks/use-follow-speech";
-import type { Playback } from "@/packages/lib/transcript/playback";
+import { spokenAt, type Playback } from "@/packages/lib/transcript/playback";
 import type { Sentence } from "@/packages/types/speech";
 
 import { Button } from "../ui/button";
@@ -20,6 +20,8 @@ interface Props {
 export function SentenceList({ sentences, query, playback, header, footer }: Props): ReactNode {
   const list = useRef<FlashListRef<Sentence>>(null);
   const { isAway, catchUp, onScroll } = useFollowSpeech(list, sentences, playback);
+  // A search hit opens one row above its sentence, without drawing the rows on the way there.
+  const [firstRow] = useState(() => spokenAt(sentences, playback.state.getState()) - 1);
 
   return (
     <View className="flex-1">
@@ -27,6 +29,7 @@ export function SentenceList({ sentences, query, playback, header, footer }: Pro
         ref={list}
         testID="transcript"
         data={sentences}
+        initialScrollIndex={firstRow > 0 ? firstRow : undefined}
         renderItem={({ index }) => <SentenceRow {...{ sentences, index, query, playback }} />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -3,8 +3,6 @@ import type { Sentence } from "@/packages/types/speech";
 import type { Sql, Transaction } from "../db/database";
 import { indexSentences, reindexMemory } from "../search/indexing";
 
-export type { Sentence };
-
 export function readSentences(sql: Sql, memoryId: string): Promise<Sentence[]> {
   return sql.all(
     `SELECT startMs, endMs, text, confidence FROM transcript_segments
