@@ -36,24 +36,29 @@ export interface Exploring {
   reset(): void;
 }
 
-function useScope(graph: Graph, focus: Focus | undefined): Int32Array {
-  const centre = focus && graph.nodeById.get(focus.id);
-  return focus && centre !== undefined ? nodesAround(graph, centre, focus.hops) : graph.ranked;
+// Three hooks, so that the compiler keeps each stage's result while only a later stage's state changes.
+function useScope(graph: Graph) {
+  const [wanted, setFocus] = useState<Focus>();
+  const centre = wanted && graph.nodeById.get(wanted.id);
+  if (!wanted || centre === undefined) return { scope: graph.ranked, focus: undefined, setFocus };
+  return { scope: nodesAround(graph, centre, wanted.hops), focus: wanted, setFocus };
+}
+
+function useFilter(graph: Graph, scope: Int32Array, isFocused: boolean) {
+  // A focus has a filter of its own, so leaving it brings the earlier view back.
+  const [wholeFilter, setWholeFilter] = useState<GraphFilter>();
+  const [focusFilter, setFocusFilter] = useState<GraphFilter>();
+  const filter = (isFocused ? focusFilter : wholeFilter) ?? openingFilter(graph, scope);
+  return { filter, filtered: applyFilter(graph, scope, filter), setWholeFilter, setFocusFilter };
 }
 
 export function useExploring(graph: Graph): Exploring {
   const [selectedId, setSelectedId] = useState<NodeId>();
-  const [wantedFocus, setWantedFocus] = useState<Focus>();
   const [aim, setAim] = useState<Exploring["aim"]>({ to: "fit" });
-  // A focus has a filter of its own, so leaving it brings the earlier view back.
-  const [wholeFilter, setWholeFilter] = useState<GraphFilter>();
-  const [focusFilter, setFocusFilter] = useState<GraphFilter>();
+  const { scope, focus, setFocus: setWantedFocus } = useScope(graph);
+  const { filter, filtered, setWholeFilter, setFocusFilter } = useFilter(graph, scope, !!focus);
 
-  const scope = useScope(graph, wantedFocus);
-  const focus = scope === graph.ranked ? undefined : wantedFocus;
   const selected = selectedId === undefined ? undefined : graph.nodeById.get(selectedId);
-  const filter = (focus ? focusFilter : wholeFilter) ?? openingFilter(graph, scope);
-  const filtered = applyFilter(graph, scope, filter);
   const shown = withSelection(graph, filtered, selected);
   const backbone = createBackbone(graph, shown);
 

@@ -123,6 +123,7 @@ export function drawMap(scene: Scene, palette: Palette): SkPicture {
   return record((canvas, paint) => {
     const pen = { canvas, paint, palette, point: 1 / scene.camera.scale };
     const alpha = fadeFor(scene.memoryEdges.length + scene.nameEdges.length, 0.2, 0.5);
+    drawLines(pen, scene.longEdges, "edge", fadeFor(scene.longEdges.length * 12, 0.08, 0.24), 1);
     drawLines(pen, scene.memoryEdges, "edge", alpha, 1);
     drawLines(pen, scene.nameEdges, "accent", alpha * 0.8, 1);
     drawDots(pen, scene.dots);

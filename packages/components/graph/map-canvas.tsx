@@ -57,7 +57,10 @@ export function MapCanvas({ live, rig, selectedId, onSelect }: Props): ReactNode
     onTap: (point: Point) => choose(stage.idAt(point)),
     // A finger that rests on the background before it pans keeps the selection.
     onLongPress: (point: Point) => choose(stage.idAt(point) ?? selectedId),
-    onDrag: live.hold,
+    onDrag(id, to) {
+      stage.yieldCamera();
+      live.hold(id, to);
+    },
     onDrop: live.drop,
   });
 

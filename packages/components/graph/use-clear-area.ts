@@ -10,7 +10,7 @@ const ROOMY_WIDTH = 780;
 type Measure = (event: LayoutChangeEvent) => void;
 
 interface ClearArea {
-  /** Empty until it has been measured. */
+  /** Empty until all has been measured, so that the first picture is fitted only once. */
   screen: Box;
   /** The part of it that the chips, the controls and the card leave free. */
   area: Box;
@@ -42,7 +42,8 @@ export function useClearArea(hasCard: boolean): ClearArea {
   const [bottom, controls] = useFrame();
   const [cover, card] = useFrame();
 
-  const box = { left: 0, top: 0, right: whole?.width ?? 0, bottom: whole?.height ?? 0 };
+  const size = top && (bottom ?? cover) && whole;
+  const box = { left: 0, top: 0, right: size?.width ?? 0, bottom: size?.height ?? 0 };
   const between = { ...box, top: top?.height ?? 0, bottom: bottom?.y ?? box.bottom };
   const above = hasCard && cover ? { ...between, bottom: cover.y } : between;
   const beside = hasCard && cover ? { ...between, left: cover.x + cover.width } : between;

@@ -38,7 +38,11 @@ export function cameraFor(aim: Aim, subject: Subject, area: Box, current: Camera
   if (aim === "fit") return fittedCamera(boundsOf(subject), area);
   if (selected === undefined) return current;
   const centre = { x: layout.x[selected], y: layout.y[selected] };
-  if (aim === "reveal") return revealing(current, centre, grown(area, -PADDING));
+  if (aim === "reveal") {
+    // Well clear of the card, so that the neighbours below it show too.
+    const bottom = area.bottom - (area.bottom - area.top) / 4;
+    return revealing(current, centre, { ...grown(area, -PADDING), bottom });
+  }
 
   const distances = Float64Array.from(
     neighboursOf(graph, selected).filter((node) => shown.isShown[node]),

@@ -79,8 +79,8 @@ export function fitted(bounds: Box, area: Box): Camera {
 export function revealing(camera: Camera, point: Point, area: Box): Camera {
   const { x, y } = toScreen(camera, point);
   return {
-    x: camera.x + clamp(x, area.left, area.right) - x,
-    y: camera.y + clamp(y, area.top, area.bottom) - y,
+    x: camera.x + (clamp(x, area.left, area.right) - x),
+    y: camera.y + (clamp(y, area.top, area.bottom) - y),
     scale: camera.scale,
   };
 }

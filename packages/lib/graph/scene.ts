@@ -11,8 +11,11 @@ import { kindOf, type Graph, type NodeKind } from "./model";
 export const SCENE_MARGIN = 240;
 
 const MAX_DOTS = 8000;
-const MAX_EDGES = 2000;
+const MAX_EDGES = 1500;
 const MAX_LIT_EDGES = 400;
+const ROOMS_PER_LONG_EDGE = 3.5;
+const LARGE_DOTS = 60;
+const MOST_SHRINKING = 0.6;
 
 /** What there is to draw. */
 export interface Subject {
@@ -36,6 +39,8 @@ export interface Scene {
   dots: Dot[];
   nameEdges: Point[];
   memoryEdges: Point[];
+  /** Drawn fainter, since they cross the clusters that the short ones show. */
+  longEdges: Point[];
   highlight: { centre: Dot; dots: Dot[]; edges: Point[] } | null;
   inViewCount: number;
 }
@@ -53,17 +58,30 @@ function roomPerNode({ layout: { x, y }, shown: { nodes } }: Subject): number {
 }
 
 /** Nodes grow with their links, and more slowly than the zoom, so zooming in makes room. */
-function dotMaker(subject: Subject, scale: number): (node: number) => Dot {
-  const { graph, layout } = subject;
-  const unit = clamp(((roomPerNode(subject) * scale) / 20) ** 0.6, 0.35, 2) / scale;
+function dotMaker({ graph, layout }: Subject, room: number, scale: number): (node: number) => Dot {
+  const unit = clamp(((room * scale) / 20) ** 0.6, 0.35, 2) / scale;
+  // Hubs stay large enough to be landmarks in a cloud of specks.
+  const hubUnit = Math.max(unit, 0.85 / scale);
   const mostLinks = Math.max(linkCount(graph, graph.ranked[0]), 12);
   return (node) => {
     const kind = kindOf(graph, node);
     const weight = (linkCount(graph, node) / mostLinks) ** 0.7;
-    const radius = unit * (kind === "memory" ? 1.8 + 2 * weight : 2 + 8 * weight);
+    const radius = kind === "memory" ? unit * (1.8 + 2 * weight) : 2 * unit + 8 * hubUnit * weight;
     const isPinned = layout.isPinned[node] === 1;
     return { node, kind, x: layout.x[node], y: layout.y[node], radius, isPinned };
   };
+}
+
+/** The layout keeps one spacing between all nodes, so large neighbours shrink to stay apart. */
+function shrinkToFit(dots: Dot[]): void {
+  const large = dots.slice(0, LARGE_DOTS);
+  const shares = large.map((dot) =>
+    large.reduce((least, other) => {
+      const share = Math.hypot(dot.x - other.x, dot.y - other.y) / (dot.radius + other.radius);
+      return other === dot ? least : Math.min(least, share * 0.92);
+    }, 1),
+  );
+  large.forEach((dot, at) => (dot.radius *= Math.max(shares[at], MOST_SHRINKING)));
 }
 
 function nodesIn({ left, top, right, bottom }: Box, { x, y }: Placement, nodes: ArrayLike<number>) {
@@ -84,20 +102,22 @@ function thinned(nodes: number[], limit: number): number[] {
   return nodes.filter((node, place) => place < MAX_LABELLED_NODES || node % stride === 0);
 }
 
-function edgesOf({ graph, layout: { x, y }, backbone }: Subject, dots: Dot[]) {
+function edgesOf({ graph, layout: { x, y }, backbone }: Subject, dots: Dot[], long: number) {
+  const longEdges: Point[] = [];
   const nameEdges: Point[] = [];
   const memoryEdges: Point[] = [];
   const visited = new Set<number>();
   for (const dot of dots) {
-    if (nameEdges.length + memoryEdges.length >= MAX_EDGES * 2) break;
+    if (nameEdges.length + memoryEdges.length + longEdges.length >= MAX_EDGES * 2) break;
     for (const other of backbone(dot.node)) {
       if (visited.has(other) && backbone(other).includes(dot.node)) continue;
       const edges = dot.kind === "memory" || graph.isMemory[other] ? memoryEdges : nameEdges;
-      edges.push(dot, { x: x[other], y: y[other] });
+      const isLong = Math.hypot(x[other] - dot.x, y[other] - dot.y) > long;
+      (isLong ? longEdges : edges).push(dot, { x: x[other], y: y[other] });
     }
     visited.add(dot.node);
   }
-  return { nameEdges, memoryEdges };
+  return { nameEdges, memoryEdges, longEdges };
 }
 
 function highlightOf({ graph, layout: { x, y }, shown }: Subject, centre: Dot, dots: Dot[]) {
@@ -117,16 +137,19 @@ function highlightOf({ graph, layout: { x, y }, shown }: Subject, centre: Dot, d
 /** Its cost is bounded by what a screen can show, however large the graph. */
 export function composeScene(subject: Subject, camera: Camera, screen: Box): Scene {
   const { layout, shown, selected } = subject;
-  const toDot = dotMaker(subject, camera.scale);
+  const room = roomPerNode(subject);
+  const toDot = dotMaker(subject, room, camera.scale);
   // A small graph is drawn whole, so that no fling can outrun its picture.
   const margin = shown.nodes.length > MAX_LABELLED_NODES ? SCENE_MARGIN : Infinity;
   const near = nodesIn(boxOnMap(camera, grown(screen, margin)), layout, shown.nodes);
   const dots = thinned(near, MAX_DOTS).map(toDot);
+  shrinkToFit(dots);
+  const dotOf = (node: number) => dots.find((dot) => dot.node === node) ?? toDot(node);
   return {
     camera,
     dots,
-    ...edgesOf(subject, dots),
-    highlight: selected === undefined ? null : highlightOf(subject, toDot(selected), dots),
+    ...edgesOf(subject, dots, room * ROOMS_PER_LONG_EDGE),
+    highlight: selected === undefined ? null : highlightOf(subject, dotOf(selected), dots),
     inViewCount: nodesIn(boxOnMap(camera, screen), layout, near).length,
   };
 }

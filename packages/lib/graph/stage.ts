@@ -54,6 +54,10 @@ export interface Stage {
   stop(): void;
 }
 
+function areAlike<Shape extends Box | Camera>(one: Shape, other: Shape | undefined): boolean {
+  return (Object.keys(one) as (keyof Shape)[]).every((key) => one[key] === other?.[key]);
+}
+
 /** Decides when to paint, label and move the camera, none of which needs a render. */
 export function createStage(output: StageOutput): Stage {
   let view: View | undefined;
@@ -74,7 +78,9 @@ export function createStage(output: StageOutput): Stage {
   }
 
   function takeAim(current: View, isAnimated: boolean): void {
-    if (aim) moveCamera(cameraFor(aim, current, current.area, destination ?? camera), isAnimated);
+    const from = destination ?? camera;
+    const to = aim && cameraFor(aim, current, current.area, from);
+    if (to && !areAlike(to, from)) moveCamera(to, isAnimated);
   }
 
   function measureRange(current: View): void {
@@ -122,18 +128,20 @@ export function createStage(output: StageOutput): Stage {
   return {
     show(next) {
       const last = view;
+      const isSameScreen = areAlike(next.screen, last?.screen);
+      const isSameArea = areAlike(next.area, last?.area);
       view = next;
       if (next.aim !== last?.aim) aim = next.aim.to;
       if (next.graph !== last?.graph) labels = [];
-      if (next.shown !== last?.shown || next.area !== last.area) measureRange(next);
+      if (next.shown !== last?.shown || !isSameArea) measureRange(next);
       if (!last) moveCamera(cameraFor("fit", next, next.area, camera), false);
-      else if (next.screen !== last.screen) {
+      else if (!isSameScreen) {
         // After a rotation, what was in the middle still is.
         const middle = toMap(camera, centreOf(last.screen));
         moveCamera(centredOn(middle, camera.scale, next.screen), false);
       }
-      if (next.aim !== last?.aim || next.area !== last.area) {
-        takeAim(next, next.screen === last?.screen);
+      if (next.aim !== last?.aim || !isSameArea) {
+        takeAim(next, isSameScreen);
       }
       paintAndLabel(next);
     },
@@ -144,7 +152,7 @@ export function createStage(output: StageOutput): Stage {
       paintInMotion(view);
     },
     cameraMoved(to) {
-      if (to.x === camera.x && to.y === camera.y && to.scale === camera.scale) return;
+      if (areAlike(to, camera)) return;
       camera = to;
       if (!stir() || !view || !scene) return;
       const from = scene.camera;
