@@ -44,6 +44,9 @@ function dip({ paint, palette }: Pen, colour: keyof Palette, alpha = 1, strokeWi
   paint.setStrokeCap(StrokeCap.Butt);
 }
 
+// Skia batches a disc only if its bounds are exactly square in 32-bit floats, as sixteenths are.
+const snap = (units: number) => Math.round(units * 16) / 16;
+
 /** The more lines there are, the fainter each is. */
 const fadeFor = (ends: number, least: number, most: number) =>
   clamp(13 / Math.sqrt(ends), least, most);
@@ -58,10 +61,12 @@ function drawLines(pen: Pen, ends: Point[], colour: keyof Palette, alpha: number
 /** One call for each size, since there can be thousands. */
 function drawSpecks(pen: Pen, kind: NodeKind, specks: Dot[]): void {
   const step = SPECK_STEP * pen.point;
-  const bySize: Dot[][] = [];
-  for (const speck of specks) (bySize[Math.ceil(speck.radius / step)] ??= []).push(speck);
+  const bySize: Point[][] = [];
+  for (const { x, y, radius } of specks) {
+    (bySize[Math.ceil(radius / step)] ??= []).push({ x: snap(x), y: snap(y) });
+  }
   bySize.forEach((points, steps) => {
-    dip(pen, COLOURS[kind], 0.85, steps * step * (kind === "tag" ? 2 : SIDE_PER_RADIUS));
+    dip(pen, COLOURS[kind], 0.85, snap(steps * step) * (kind === "tag" ? 2 : SIDE_PER_RADIUS));
     pen.paint.setStrokeCap(kind === "tag" ? StrokeCap.Round : StrokeCap.Square);
     pen.canvas.drawPoints(PointMode.Points, points, pen.paint);
   });
@@ -70,7 +75,7 @@ function drawSpecks(pen: Pen, kind: NodeKind, specks: Dot[]): void {
 function drawShapes(pen: Pen, kind: NodeKind, dots: Dot[]): void {
   const { canvas, paint } = pen;
   function drawShape({ x, y }: Dot, radius: number, fill: SkPaint): void {
-    if (kind === "tag") return canvas.drawCircle(x, y, radius, fill);
+    if (kind === "tag") return canvas.drawCircle(snap(x), snap(y), snap(radius), fill);
     const side = radius * SIDE_PER_RADIUS;
     const rect = { x: x - side / 2, y: y - side / 2, width: side, height: side };
     canvas.drawRRect({ rect, rx: side / 5, ry: side / 5 }, fill);
