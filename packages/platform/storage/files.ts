@@ -1,9 +1,11 @@
-import { DocumentDirectoryPath, mkdir } from "@dr.pogodin/react-native-fs";
+import { copyFile, DocumentDirectoryPath, mkdir } from "@dr.pogodin/react-native-fs";
 import { Directory, File, FileMode, Paths, type FileHandle } from "expo-file-system";
 
 import type { FileStore } from "@/packages/types/storage";
 
-const fileAt = (path: string) => new File(Paths.document, path);
+// A web address may hold these four as they are, but on Android java.net.URI rejects them.
+const fileAt = (path: string) =>
+  new File(Paths.join(Paths.document, path).replace(/[[\]^|]/g, encodeURIComponent));
 
 function withItsFolder(file: File): File {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -25,8 +27,14 @@ export async function openPhoneFiles(): Promise<FileStore> {
 
   return {
     uriOf: async (path) => fileAt(path).uri,
-    copyIn: async (sourceUri, path) =>
-      new File(sourceUri).copy(withItsFolder(fileAt(path)), { overwrite: true }),
+    async copyIn(sourceUri, path) {
+      const copy = withItsFolder(fileAt(path));
+      await new File(sourceUri).copy(copy, { overwrite: true });
+      // Some of Android's providers hand over a pipe, which Expo's fast copy takes for an empty file.
+      if (sourceUri.startsWith("content:") && copy.size === 0) {
+        await copyFile(sourceUri, decodeURIComponent(copy.uri));
+      }
+    },
     move: async (from, to) => fileAt(from).move(withItsFolder(fileAt(to)), { overwrite: true }),
     async append(path, bytes) {
       const file = fileAt(path);
@@ -44,8 +52,9 @@ export async function openPhoneFiles(): Promise<FileStore> {
       return file.exists ? file.size : null;
     },
     async remove(path) {
-      const { exists, isDirectory } = Paths.info(fileAt(path).uri);
-      if (exists) (isDirectory ? new Directory(Paths.document, path) : fileAt(path)).delete();
+      const file = fileAt(path);
+      const { exists, isDirectory } = Paths.info(file.uri);
+      if (exists) (isDirectory ? new Directory(file.uri) : file).delete();
     },
     freeBytes: async () => Paths.availableDiskSpace,
   };
