@@ -1,9 +1,5 @@
-import {
-  getRecordingPermissionsAsync,
-  requestNotificationPermissionsAsync,
-  requestRecordingPermissionsAsync,
-} from "expo-audio";
-import { Platform } from "react-native";
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio";
+import { PermissionsAndroid, Platform } from "react-native";
 
 import { audioPackaging } from "@/modules/wrenkeep-engines/src/audio-packaging";
 import type { Recorder } from "@/packages/types/recorder";
@@ -11,6 +7,11 @@ import type { FileStore } from "@/packages/types/storage";
 
 import { enterPlaybackMode } from "./audio-mode";
 import { ADTS, openTake, TAKES_FOLDER } from "./take";
+
+const isAllowed = async () => (await getRecordingPermissionsAsync()).granted;
+
+const mayNotify = async () =>
+  (await PermissionsAndroid.request("android.permission.POST_NOTIFICATIONS")) === "granted";
 
 export function createPhoneRecorder(files: FileStore): Recorder {
   // iOS refuses during a call. That must not stop the launch; memos then obey the silent switch.
@@ -20,12 +21,12 @@ export function createPhoneRecorder(files: FileStore): Recorder {
     folder: TAKES_FOLDER,
     raw: ADTS,
     packaged: { extension: "m4a", mimeType: "audio/mp4" },
-    isAllowed: async () => (await getRecordingPermissionsAsync()).granted,
+    isAllowed,
     async prepare(request) {
-      if (!(await requestRecordingPermissionsAsync()).granted) return null;
+      // Expo's requests open an activity even where the answer is known, which counts as leaving the app.
+      if (!(await isAllowed()) && !(await requestRecordingPermissionsAsync()).granted) return null;
       // Android records out of sight only under a notification.
-      const worksInBackground =
-        Platform.OS !== "android" || (await requestNotificationPermissionsAsync()).granted;
+      const worksInBackground = Platform.OS !== "android" || (await mayNotify());
       return openTake(request, worksInBackground);
     },
     repackage: async (from, to) =>

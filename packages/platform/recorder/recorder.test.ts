@@ -8,7 +8,7 @@ beforeEach(() => void vi.useFakeTimers().resetModules());
 afterEach(() => void vi.useRealTimers());
 
 async function openPhone(OS, { microphone = true, notifications = true, isInCall = false } = {}) {
-  const phone = { isInCall, isAwake: false, mode: undefined, native: undefined };
+  const phone = { isInCall, isAwake: false, prompts: 0, mode: undefined, native: undefined };
 
   class AudioRecorder {
     isRecording = false;
@@ -38,7 +38,12 @@ async function openPhone(OS, { microphone = true, notifications = true, isInCall
   }
 
   const repackage = vi.fn(async () => 1234);
-  vi.doMock("react-native", () => ({ Platform: { OS } }));
+  vi.doMock("react-native", () => ({
+    Platform: { OS },
+    PermissionsAndroid: {
+      request: async () => (OS === "android" && notifications ? "granted" : "denied"),
+    },
+  }));
   vi.doMock("expo", () => ({ requireNativeModule: () => ({ repackage }) }));
   vi.doMock("expo-keep-awake", () => ({
     activateKeepAwakeAsync: async () => (phone.isAwake = true),
@@ -50,10 +55,9 @@ async function openPhone(OS, { microphone = true, notifications = true, isInCall
     IOSOutputFormat: { MPEG4AAC: "aac " },
     setAudioModeAsync: async (mode) => void (phone.mode = mode),
     getRecordingPermissionsAsync: async () => ({ granted: microphone }),
-    requestRecordingPermissionsAsync: async () => ({ granted: microphone }),
-    async requestNotificationPermissionsAsync() {
-      if (OS !== "android") throw new Error("Only available on Android");
-      return { granted: notifications };
+    async requestRecordingPermissionsAsync() {
+      phone.prompts++;
+      return { granted: microphone };
     },
   }));
 
@@ -76,6 +80,7 @@ test.each([
   expect(phone.mode).toMatchObject(PLAYBACK);
 
   const take = await prepare();
+  expect(phone.prompts).toBe(0);
   expect([recorder.folder, take.path]).toEqual([folder, `${folder}/recording-1.aac`]);
   expect(phone.native).toMatchObject({
     isRecording: false,
@@ -99,7 +104,7 @@ test("a denied microphone opens no recorder", async () => {
   const { phone, recorder, prepare } = await openPhone("ios", { microphone: false });
   expect(await prepare()).toBeNull();
   expect(await recorder.isAllowed()).toBe(false);
-  expect(phone).toMatchObject({ native: undefined, mode: PLAYBACK });
+  expect(phone).toMatchObject({ prompts: 1, native: undefined, mode: PLAYBACK });
 });
 
 test("Android without notifications still records, though only in sight", async () => {
