@@ -17,7 +17,7 @@ export async function openPhoneDevice(): Promise<Device> {
     files,
     system: createPhoneSystem(files),
     recorder: createPhoneRecorder(files),
-    speech: createPhoneSpeech(files),
+    speech: createPhoneSpeech(),
     media: createPhoneMedia(files),
     analyzer: createPhoneAnalyzer(),
     models: createPhoneModels(files),

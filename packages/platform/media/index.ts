@@ -19,7 +19,7 @@ export function createPhoneMedia(files: FileStore): Media {
     picker: createTidyPicker(),
     saveThumbnail: (uri, of, path) =>
       (of === "photo" ? savePhotoThumbnail : saveVideoThumbnail)(files, uri, path),
-    durationOf: createPhoneSpeech(files).measure,
+    durationOf: createPhoneSpeech().measure,
     textEngine: {
       sureFrom: Platform.OS === "ios" ? VISION_SURE_FROM : TESSERACT_SURE_FROM,
       sketch: (uri, side) => textRecognitionModule.sketch(uri, side),

@@ -9,7 +9,6 @@ import {
   UNREADABLE_SOUND,
 } from "@/packages/lib/transcript/transcriber";
 import type { Speech } from "@/packages/types/speech";
-import type { FileStore } from "@/packages/types/storage";
 
 /** How the engines say that a window held no words. */
 const NOTHING_HEARD = [
@@ -27,7 +26,9 @@ const REFUSALS: Partial<Record<string, string>> = {
   "SpeechRecognizer 13": LANGUAGE_UNAVAILABLE, // ERROR_LANGUAGE_UNAVAILABLE
 };
 
-export function createPhoneSpeech(_files: FileStore): Speech {
+const IGNORED = "This device’s speech recognition didn’t take the recording.";
+
+export function createPhoneSpeech(): Speech {
   let offlineLocales: string[] = [];
 
   return {
@@ -56,10 +57,13 @@ export function createPhoneSpeech(_files: FileStore): Speech {
       const locale = closestLocale(language, offlineLocales);
       if (!locale) throw new Refusal(LANGUAGE_UNAVAILABLE);
       const sound = new Uint8Array(buffer, byteOffset, byteLength);
-      const { utterances, fault } = await speechModule.recognize(sound, locale);
-      if (!fault || NOTHING_HEARD.includes(fault)) return joinUtterances(utterances);
-      if (REFUSALS[fault]) throw new Refusal(REFUSALS[fault]);
-      throw new Error(`This device’s speech recognition stopped (${fault}).`);
+      const { utterances, fault, wasIgnored } = await speechModule.recognize(sound, locale);
+      if (fault && !NOTHING_HEARD.includes(fault)) {
+        if (REFUSALS[fault]) throw new Refusal(REFUSALS[fault]);
+        throw new Error(`This device’s speech recognition stopped (${fault}).`);
+      }
+      if (wasIgnored) throw new Error(IGNORED);
+      return joinUtterances(utterances);
     },
   };
 }

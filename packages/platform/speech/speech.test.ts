@@ -88,3 +88,12 @@ test.each([
   answer([said(["Go.", 100])], fault);
   await expect(transcribe()).rejects.toSatisfy((error) => error instanceof Refusal === isFinal);
 });
+
+test.each([null, "SpeechRecognizer 7"])(
+  "an engine that listened to the room and ended with %s gives no transcript",
+  async (fault) => {
+    const utterances = [said(["Overheard.", 100])];
+    native.recognize.mockResolvedValue({ utterances, fault, wasIgnored: true });
+    await expect(transcribe()).rejects.toThrow("didn’t take the recording");
+  },
+);
