@@ -1,5 +1,5 @@
 import { execFileSync } from "node:child_process";
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
+import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 
@@ -10,6 +10,7 @@ import withLlamaFromSource from "../plugins/with-llama-from-source";
 
 const LLAMA = "node_modules/llama.rn";
 const read = (...path) => readFileSync(join(...path), "utf8");
+const PATCH = `patches/llama.rn+${JSON.parse(read(LLAMA, "package.json")).version}.patch`;
 
 /** The sources that hold a prompt or an answer as text. */
 const SOURCES = readdirSync(join(LLAMA, "cpp"), { recursive: true })
@@ -29,7 +30,7 @@ const loggedNotes = (root) =>
 test("the patch applies, and leaves no log line that prints a note or its token ids", () => {
   const copy = mkdtempSync(join(tmpdir(), "wrenkeep-patch-"));
   onTestFinished(() => rmSync(copy, { recursive: true }));
-  for (const path of [...SOURCES, join(LLAMA, "package.json"), "package.json", "patches"]) {
+  for (const path of [...SOURCES, join(LLAMA, "package.json"), "package.json", PATCH]) {
     cpSync(path, join(copy, path), { recursive: true });
   }
   const patchPackage = (flag) =>
@@ -42,8 +43,7 @@ test("the patch applies, and leaves no log line that prints a note or its token 
 });
 
 test("the patch was made for the installed llama.rn, whose debug logs are off", () => {
-  const { version } = JSON.parse(read(LLAMA, "package.json"));
-  expect(readdirSync("patches")).toContain(`llama.rn+${version}.patch`);
+  expect(existsSync(PATCH)).toBe(true);
 
   expect(read(LLAMA, "cpp/common/log.h")).toContain("#define LOG_DEFAULT_LLAMA LOG_LEVEL_INFO");
   const cmake = ["", "rnllama"].map((folder) => `android/src/main/${folder}/CMakeLists.txt`);

@@ -2,6 +2,7 @@ import { extractText } from "expo-pdf-text-extract";
 
 import type { PdfReading } from "@/packages/types/media";
 
+/** On Android our patch reads from the file itself, off the thread that all Expo modules share. */
 export async function readPdf(uri: string): Promise<PdfReading> {
   try {
     // A plain path, as on Android the library does not decode an address.
