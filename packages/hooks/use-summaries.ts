@@ -1,4 +1,4 @@
-import { describeNodes, type NodeSummary } from "@/packages/lib/graph/describe";
+import { describeNodes, summarizeNodes, type NodeSummary } from "@/packages/lib/graph/describe";
 import { linkCount } from "@/packages/lib/graph/links";
 import { kindOf, type Graph } from "@/packages/lib/graph/model";
 
@@ -11,8 +11,12 @@ export function useSummaries(graph: Graph, nodes: number[]): Live<NodeSummary[]>
     kindOf(graph, node),
     linkCount(graph, node),
   ]);
-  return useLive((notebook) => describeNodes(notebook, graph, nodes), {
+  const read = useLive((notebook) => describeNodes(notebook, graph, nodes), {
     topics: ["memories"],
     key: JSON.stringify(stamps),
   });
+  // Names need no reading, so they show in the frame of the tap.
+  const isAllNames = nodes.every((node) => !graph.isMemory[node]);
+  const atOnce = isAllNames ? summarizeNodes(graph, nodes, []) : undefined;
+  return { ...read, value: atOnce ?? read.value };
 }

@@ -12,8 +12,7 @@ const MIN_VISITING_ZOOM = 1.2;
 /** Fit all that is shown, fly to the selected node, or only keep it from under the card. */
 export type Aim = "fit" | "visit" | "reveal";
 
-export function boundsOf({ layout: { x, y }, shown, graph }: Subject): Box {
-  const nodes = shown.nodes.length > 0 ? shown.nodes : graph.ranked;
+function boxAround({ layout: { x, y } }: Subject, nodes: ArrayLike<number>): Box {
   let left = Infinity;
   let top = Infinity;
   let right = -Infinity;
@@ -28,6 +27,11 @@ export function boundsOf({ layout: { x, y }, shown, graph }: Subject): Box {
   return grown({ left, top, right, bottom }, NODE_SPACING / 4);
 }
 
+export function boundsOf(subject: Subject): Box {
+  const { nodes } = subject.shown;
+  return boxAround(subject, nodes.length > 0 ? nodes : subject.graph.ranked);
+}
+
 export function fittedCamera(bounds: Box, area: Box): Camera {
   return fitted(bounds, grown(area, -PADDING));
 }
@@ -38,15 +42,21 @@ export function cameraFor(aim: Aim, subject: Subject, area: Box, current: Camera
   if (aim === "fit") return fittedCamera(boundsOf(subject), area);
   if (selected === undefined) return current;
   const centre = { x: layout.x[selected], y: layout.y[selected] };
+  const neighbours = neighboursOf(graph, selected).filter((node) => shown.isShown[node]);
   if (aim === "reveal") {
-    // Well clear of the card, so that the neighbours below it show too.
+    const lit = boxAround(subject, [selected].concat(Array.from(neighbours)));
+    const inner = grown(area, -PADDING / 2);
+    if (fitted(lit, inner).scale >= current.scale) {
+      const halfway = revealing(current, { x: lit.left, y: lit.top }, inner);
+      return revealing(halfway, { x: lit.right, y: lit.bottom }, inner);
+    }
+    // Not all neighbours fit, but well clear of the card some on each side do.
     const bottom = area.bottom - (area.bottom - area.top) / 4;
     return revealing(current, centre, { ...grown(area, -PADDING), bottom });
   }
 
-  const distances = Float64Array.from(
-    neighboursOf(graph, selected).filter((node) => shown.isShown[node]),
-    (node) => Math.hypot(layout.x[node] - centre.x, layout.y[node] - centre.y),
+  const distances = Float64Array.from(neighbours, (node) =>
+    Math.hypot(layout.x[node] - centre.x, layout.y[node] - centre.y),
   ).sort();
   const reach = distances[Math.floor(distances.length * NEIGHBOURS_IN_SIGHT)] ?? NODE_SPACING;
   const around = fittedCamera({ left: -reach, top: -reach, right: reach, bottom: reach }, area);

@@ -38,6 +38,12 @@ function summarize(graph: Graph, node: number, card?: MemoryCard): NodeSummary[]
   return [{ ...common, title: headlineOf(card).headline, facts, target: { memoryId: card.id } }];
 }
 
+/** Without their cards, memories are left out. */
+export function summarizeNodes(graph: Graph, nodes: number[], cards: MemoryCard[]): NodeSummary[] {
+  const cardById = new Map<NodeId, MemoryCard>(cards.map((card) => [card.key, card]));
+  return nodes.flatMap((node) => summarize(graph, node, cardById.get(graph.ids[node])));
+}
+
 /** The graph holds no titles, so they are read for the few nodes on show. Deleted memories drop out. */
 export async function describeNodes(
   { db }: Core,
@@ -45,9 +51,7 @@ export async function describeNodes(
   nodes: number[],
 ): Promise<NodeSummary[]> {
   const keys = nodes.map((node) => graph.ids[node]).filter((id) => typeof id === "number");
-  const cards = keys.length > 0 ? await readCards(db, keys) : [];
-  const cardById = new Map<NodeId, MemoryCard>(cards.map((card) => [card.key, card]));
-  return nodes.flatMap((node) => summarize(graph, node, cardById.get(graph.ids[node])));
+  return summarizeNodes(graph, nodes, await readCards(db, keys));
 }
 
 export async function readMemoryKey({ db }: Core, memoryId: string): Promise<number | undefined> {
