@@ -71,6 +71,8 @@ export function useExploring(graph: Graph): Exploring {
   function setFocus(next: Focus | undefined): void {
     setWantedFocus(next);
     setFocusFilter(undefined);
+    // A selection would fade the second hop.
+    if (next?.hops === 2) setSelectedId(undefined);
     setAim({ to: "fit" });
   }
 

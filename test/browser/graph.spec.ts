@@ -81,7 +81,7 @@ test("check 8: lisbon joins three notes in the graph, and stays off the one it w
   await expect(nodeCard(page).getByRole("heading")).toHaveText("It rained all day in Lisbon.");
 });
 
-test("the camera follows a pinch, a pan, a double tap, the wheel and the buttons", async ({
+test("the camera follows a pinch, a pan, a double tap, the wheel, the buttons and a rotation", async ({
   page,
 }) => {
   await openGarden(page);
@@ -120,6 +120,13 @@ test("the camera follows a pinch, a pan, a double tap, the wheel and the buttons
     moved(beans, (distant.garden.x - beans.x) / 2, (distant.garden.y - beans.y) / 2),
   );
   expect((await look()).span / distant.span).toBeGreaterThan(1.8);
+
+  await button(page, "Fit to screen").click();
+  await page.setViewportSize({ width: 760, height: 480 });
+  const controls = button(page, "Fit to screen");
+  for (const name of ["beans", "shed"]) {
+    expect((await drawnNode(page, name)).y).toBeLessThan((await controls.boundingBox())!.y);
+  }
 });
 
 test("graph: a tap 10 dp off a small node that slides 3 dp selects it; a dragged node stays pinned after a reload", async ({
