@@ -84,17 +84,13 @@ test("check 3: 20 s of speech goes from queued to ready, and a row or a search h
   await expect(shown(memo, "Ready")).toBeVisible({ timeout: 60_000 });
 
   await memo.click();
-  await expect(sentences(page)).toHaveCount(WORD_OF_EACH_SENTENCE.length);
-  // No two takes are alike, and the engine mishears a word of this synthetic voice now and then.
-  const rows = await sentences(page).allInnerTexts();
-  const heard = WORD_OF_EACH_SENTENCE.filter((word, row) => rows[row].includes(word));
-  expect(heard.length, rows.join()).toBeGreaterThanOrEqual(3);
+  await expect(sentences(page)).toHaveText(WORD_OF_EACH_SENTENCE.map((word) => new RegExp(word)));
   await expectToPlay(sentences(page).nth(1), sentences(page).nth(1));
 
   await button(page, "Back").click();
-  const hits = await searchFor(page, heard[2]);
+  const hits = await searchFor(page, "kitchen");
   await expect(hits).toHaveText([/Transcript/]);
-  await expectToPlay(hits, sentences(page).nth(WORD_OF_EACH_SENTENCE.indexOf(heard[2])));
+  await expectToPlay(hits, sentences(page).filter({ hasText: "kitchen" }));
 });
 
 test("check 12: a denied microphone is explained with a settings link, and checked again on return", async ({
