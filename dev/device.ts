@@ -17,7 +17,7 @@ export async function openBrowserDevice(): Promise<Device> {
     files,
     system: createBrowserSystem(files),
     recorder: createBrowserRecorder(files),
-    speech: createBrowserSpeech(files),
+    speech: createBrowserSpeech(),
     media: createBrowserMedia(files),
     analyzer: createBrowserAnalyzer(),
     models: createBrowserModels(files),

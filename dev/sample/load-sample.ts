@@ -23,7 +23,7 @@ export async function loadSample(core: Core): Promise<void> {
     MEDIA.map(async ({ asset, name, title, ...moment }) => {
       const { uri } = Asset.fromModule(asset);
       const memoryId = await importFile(backAt(core, moment), { uri, name });
-      await editMemory(core, memoryId, { title, body: "" });
+      await editMemory(core, memoryId, { title });
     }),
   );
 }

@@ -4,7 +4,6 @@ import { Refusal } from "@/packages/lib/errors";
 import { FULL_SCALE, SAMPLE_RATE } from "@/packages/lib/transcript/frames";
 import { UNREADABLE_SOUND } from "@/packages/lib/transcript/transcriber";
 import type { Speech } from "@/packages/types/speech";
-import type { FileStore } from "@/packages/types/storage";
 
 import type { Decoder } from "./decoder-worker";
 import type { Engine } from "./engine-worker";
@@ -24,7 +23,7 @@ async function resample(wav: ArrayBuffer): Promise<Int16Array> {
   return samples;
 }
 
-export function createBrowserSpeech(_files: FileStore): Speech {
+export function createBrowserSpeech(): Speech {
   const started: { decoder?: Remote<Decoder>; engine?: Remote<Engine> } = {};
   const decoder = () =>
     (started.decoder ??= wrap(new Worker(new URL("./decoder-worker", window.location.href))));

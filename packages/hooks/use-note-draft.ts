@@ -59,7 +59,9 @@ export function useNoteDraft(
     if (stage.current !== "typing") return;
     stage.current = "saving";
     const text = latest.current;
-    const saving = memoryId ? editMemory(notebook, memoryId, text) : saveNote(notebook, text);
+    // Text that was left alone must not cover a transcript that arrived meanwhile.
+    const edit = text.body === saved.body ? { title: text.title } : text;
+    const saving = memoryId ? editMemory(notebook, memoryId, edit) : saveNote(notebook, text);
     stage.current = (await attempt(saving)) ? "saved" : "typing";
     if (stage.current === "typing") return writeDraft();
     notebook.device.system.haptic("success");

@@ -35,6 +35,15 @@ test("a new title adds no version", async () => {
   expect((await detail()).memory.title).toBe("Chores");
 });
 
+test("a title alone leaves text that arrived meanwhile showing", async () => {
+  const { notebook, id, detail } = await noteWith("Buy rope.");
+  await editMemory(notebook, id, { title: "Errands" });
+  expect(await detail()).toMatchObject({
+    memory: { title: "Errands" },
+    shown: { text: "Buy rope." },
+  });
+});
+
 test("deleting the shown version shows the original, which cannot be deleted", async () => {
   const { notebook, id, edit, detail } = await noteWith("one");
   const polish = { memoryId: id, kind: "polish", language: "en", text: "One." };

@@ -46,10 +46,14 @@ export function saveNote({ db, device }: Core, note: NoteText): Promise<string> 
   );
 }
 
-/** Changed text becomes an edit version; a changed title alone adds none. */
-export function editMemory({ db }: Core, memoryId: string, note: NoteText): Promise<void> {
+/** Changed text becomes an edit version. With no body given, only the title changes. */
+export function editMemory(
+  { db }: Core,
+  memoryId: string,
+  note: Pick<NoteText, "title"> & Partial<NoteText>,
+): Promise<void> {
   return db.write(async (tx) => {
-    const { title, text } = checked(note);
+    const { title, text } = checked({ title: note.title, body: note.body ?? "" });
     const before = await tx.first<Pick<Memory, "title">>(
       "SELECT title FROM memories WHERE id = ?",
       memoryId,
@@ -59,7 +63,7 @@ export function editMemory({ db }: Core, memoryId: string, note: NoteText): Prom
     await tx.run("UPDATE memories SET title = ? WHERE id = ?", title, memoryId);
 
     const shown = await readShownVersion(tx, memoryId);
-    if (text !== (shown?.text ?? "")) {
+    if (note.body !== undefined && text !== (shown?.text ?? "")) {
       const language = shown?.language ?? UNKNOWN_LANGUAGE;
       await addVersion(tx, { memoryId, kind: "edit", language, text }, { show: true });
     } else if (title !== before.title) {

@@ -25,8 +25,8 @@ async function notebookOf(notes) {
     const { capturedAt: now, utcOffsetMinutes } = at(iso);
     Object.assign(notebook.device.system.clock, { now, utcOffsetMinutes });
     ids.push(await saveNote(notebook, { title: "", body }));
+    await notebook.jobs.idle();
   }
-  await notebook.jobs.idle();
   const previews = async (filter = ALL, limit = 30) =>
     (await reader.read(filter, limit)).cards.map(({ preview }) => preview);
   return { notebook, reader, ids, previews };
