@@ -1,10 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { RecordingBar } from "@/packages/components/recorder/recording-bar";
 import { TabBar } from "@/packages/components/shell/tab-bar";
-import { measures } from "@/packages/constants/theme";
+import { useIsWide } from "@/packages/hooks/use-is-wide";
 import type { TabRoutes } from "@/packages/types/routes";
 
 import { GraphScreen } from "./graph-screen";
@@ -22,7 +21,7 @@ const withRecordingBar = ({ children }: { children: ReactNode }) => (
 );
 
 export function Tabs(): ReactNode {
-  const isWide = useWindowDimensions().width >= measures.wide;
+  const isWide = useIsWide();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? "left" : "bottom" }}

@@ -54,7 +54,7 @@ function Task({ block, item, children }: Omit<Props, "query"> & { children: Reac
       <Text
         variant="reading"
         tone={isDone ? "soft" : "ink"}
-        className={cx("flex-1", isDone && "line-through")}
+        className={cx(alignmentOf(block), isDone && "line-through")}
       >
         {children}
       </Text>
@@ -64,6 +64,11 @@ function Task({ block, item, children }: Omit<Props, "query"> & { children: Reac
 
 function rowOf({ text }: Block): string {
   return STARTS_RIGHT_TO_LEFT.test(text) ? "flex-row-reverse" : "flex-row";
+}
+
+// Android would align Arabic and Hebrew to the left.
+function alignmentOf({ text }: Block): string {
+  return STARTS_RIGHT_TO_LEFT.test(text) ? "flex-1 text-right" : "flex-1";
 }
 
 export function NoteLine({ block, item, query }: Props): ReactNode {
@@ -93,11 +98,16 @@ export function NoteLine({ block, item, query }: Props): ReactNode {
           {words}
         </Task>
       ) : kind === "heading" ? (
-        <Text selectable role="heading" variant="title" className="flex-1 pb-1 pt-2">
+        <Text
+          selectable
+          role="heading"
+          variant="title"
+          className={cx("pb-1 pt-2", alignmentOf(block))}
+        >
           {words}
         </Text>
       ) : (
-        <Text selectable variant="reading" className="flex-1">
+        <Text selectable variant="reading" className={alignmentOf(block)}>
           {words}
         </Text>
       )}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsWide } from "@/packages/hooks/use-is-wide";
 import { useScreens } from "@/packages/hooks/use-screens";
 
 import { IconButton } from "./icon-button";
@@ -17,11 +18,17 @@ interface PageProps {
 /** A whole screen, clear of the system's bars and of the keyboard. */
 export function Page({ inTabs, children }: PageProps): ReactNode {
   const { top, left, right, bottom } = useSafeAreaInsets();
-  const clear = { paddingTop: top, paddingLeft: left, paddingRight: right };
+  const isBesideSidebar = useIsWide() && inTabs;
+  const paddingBottom = inTabs ? 0 : bottom;
+  const clear = { paddingTop: top, paddingLeft: isBesideSidebar ? 0 : left, paddingRight: right };
   return (
     // Android draws edge to edge too, so on both platforms the keyboard covers the window.
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
-      <View className="flex-1" style={{ ...clear, paddingBottom: inTabs ? 0 : bottom }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-paddingBottom}
+      className="flex-1 bg-page"
+    >
+      <View className="flex-1" style={{ ...clear, paddingBottom }}>
         {children}
       </View>
     </KeyboardAvoidingView>

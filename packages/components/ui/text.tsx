@@ -44,6 +44,8 @@ export function Text({ variant, tone, className, fixedDigits, ...props }: Props)
       className={text({ variant, tone, className })}
       style={fixedDigits ? { fontVariant: ["tabular-nums"] } : undefined}
       maxFontSizeMultiplier={variant === "timer" || variant === "tabTitle" ? 1.3 : 2}
+      // Unlike View, React Native's Text does not read aria-live.
+      accessibilityLiveRegion={props["aria-live"] === "polite" ? "polite" : undefined}
       {...props}
     />
   );
