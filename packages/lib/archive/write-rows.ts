@@ -32,7 +32,8 @@ async function insertLinks(tx: Transaction, memoryKey: number, memory: ArchivedM
     const rows = tags.map(({ name }) => ({ id: tx.newId(), name }));
     await insertMissing(tx, "tags", rows);
     await tx.run(
-      `INSERT OR IGNORE INTO memory_tags SELECT ?, tags.key, value ->> 'origin'
+      `INSERT OR IGNORE INTO memory_tags (memoryKey, tagKey, origin)
+       SELECT ?, tags.key, value ->> 'origin'
        FROM json_each(?) CROSS JOIN tags ON name = value ->> 'name'`,
       memoryKey,
       JSON.stringify(tags),

@@ -84,7 +84,7 @@ export async function addTags(
     byNewId,
   );
   await tx.run(
-    `INSERT INTO memory_tags
+    `INSERT INTO memory_tags (memoryKey, tagKey, origin)
      SELECT ${MEMORY_KEY}, key, ?3 FROM tags WHERE name IN (SELECT value FROM json_each(?2))
      ON CONFLICT DO UPDATE SET origin = 'user' WHERE excluded.origin = 'user'`,
     memoryId,
