@@ -8,6 +8,8 @@ export const TAGS = `
     memoryKey INTEGER NOT NULL REFERENCES memories (key) ON DELETE CASCADE,
     tagKey INTEGER NOT NULL REFERENCES tags (key) ON DELETE CASCADE,
     origin TEXT NOT NULL CHECK (origin IN ('auto', 'user')),
+    -- An owner's tag that only a hashtag holds leaves with that text.
+    isFromHashtag INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (memoryKey, tagKey)
   ) WITHOUT ROWID;
   CREATE INDEX memories_by_tag ON memory_tags (tagKey);
