@@ -44,7 +44,7 @@ export function MemoryPanel({ card, when, onPress, ...hit }: Props): ReactNode {
   return (
     <Touchable
       testID="memory-card"
-      label={[headline, TYPE_NAMES[card.type], ...facts, spoken].join(", ")}
+      label={[...new Set([headline, TYPE_NAMES[card.type]]), ...facts, spoken].join(", ")}
       onPress={onPress}
       className="flex-row gap-3 rounded-lg border border-line bg-panel p-4"
     >
@@ -72,7 +72,11 @@ export function MemoryPanel({ card, when, onPress, ...hit }: Props): ReactNode {
         {card.tags.length > 0 && (
           <View className="mt-1 flex-row gap-1">
             {card.tags.slice(0, TAGS_SHOWN).map((tag, place) => (
-              <Badge key={place} label={tag} className="shrink" />
+              <Badge
+                key={place}
+                label={tag}
+                className={tag.length > 12 ? "shrink-[20]" : "shrink"}
+              />
             ))}
             {card.tags.length > TAGS_SHOWN && (
               <Badge tone="soft" label={`+${card.tags.length - TAGS_SHOWN}`} />

@@ -23,7 +23,7 @@ export function Meter({ label, progress, tone = "accent" }: Props): ReactNode {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="h-2 overflow-hidden rounded-full bg-line"
+      className="h-2 overflow-hidden rounded-full bg-soft/25"
     >
       <View className={cx("h-full rounded-full", FILLS[tone])} style={{ width: `${percent}%` }} />
     </View>

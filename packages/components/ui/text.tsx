@@ -2,7 +2,7 @@ import { cva, type VariantProps } from "class-variance-authority";
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
 
-const text = cva("", {
+const text = cva("min-w-0", {
   variants: {
     variant: {
       timer: "font-light text-56",
