@@ -8,11 +8,12 @@ import { MEDIA, type SampleMoment } from "./media";
 import notes from "./notes.json";
 
 /** The same notebook, on a device whose clock is set back. */
-function backAt({ db, device }: Core, { daysAgo, time }: SampleMoment): Core {
+function backAt(core: Core, { daysAgo, time }: SampleMoment): Core {
+  const { device } = core;
   const today = device.system.now();
   const [hours, minutes] = time.split(":").map(Number);
   const then = Math.min(new Date(today).setHours(hours - 24 * daysAgo, minutes), today);
-  return { db, device: { ...device, system: { ...device.system, now: () => then } } };
+  return { ...core, device: { ...device, system: { ...device.system, now: () => then } } };
 }
 
 /** Captures each entry as its owner would have, and leaves the rest to the real jobs. */

@@ -7,6 +7,6 @@ export const FOLDERS = {
   models: "models",
   /** Passing copies; emptied at every launch. */
   scratch: "scratch",
-  /** Copies made for the share sheet; emptied at launch and whenever a memory is deleted. */
+  /** Copies made for the share sheet; emptied at launch and whenever a memory or version is deleted. */
   shared: "scratch/shared",
 } as const;

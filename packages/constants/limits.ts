@@ -8,6 +8,10 @@ export const MAX_SEARCH_RESULTS = 50;
 export const SEARCH_DEBOUNCE_MS = 150;
 export const MAX_TAG_CHARS = 40;
 export const MAX_AUTO_TAGS = 5;
+/** Any further ones stay plain text, since the graph's links grow with the square of this. */
+export const MAX_HASHTAGS = 100;
+/** Any note is read to its end; a longer document is judged by this much of its opening. */
+export const MAX_ANALYZED_CHARS = MAX_TITLE_CHARS + 1 + MAX_NOTE_CHARS;
 export const MAX_JOB_RETRIES = 3;
 export const MAX_LABELLED_NODES = 300;
 export const MODEL_HEADROOM_BYTES = 500_000_000;

@@ -5,6 +5,7 @@ import { finishErasing } from "./archive/erase";
 import { openRecording, type Recording } from "./capture/recording";
 import type { Core } from "./core";
 import { openDatabase } from "./db/open";
+import { createErasureGate } from "./erasure-gate";
 import { ocrJob } from "./imports/ocr-job";
 import { pdfJob } from "./imports/pdf-job";
 import { startJobRunner, type JobRunner } from "./jobs/runner";
@@ -23,12 +24,13 @@ export interface Notebook extends Core {
 }
 
 export async function openNotebook(device: Device): Promise<Notebook> {
-  const core: Core = { device, db: await openDatabase(device.sql, device.system) };
+  const db = await openDatabase(device.sql, device.system);
+  const core: Core = { db, device, gate: createErasureGate() };
   // Tidying can wait for another launch; a full disk must not lock the owner out.
   await Promise.allSettled([
     device.files.remove(FOLDERS.scratch),
     discardFiles(core),
-    finishErasing(core.db),
+    finishErasing(db),
   ]);
 
   const recording = await openRecording(core);
@@ -44,7 +46,7 @@ export async function openNotebook(device: Device): Promise<Notebook> {
 
   async function close(): Promise<void> {
     await Promise.all([recording.close(), downloads.close(), jobs.stop()]);
-    await core.db.close();
+    await db.close();
   }
 
   return { ...core, jobs, recording, downloads, close };

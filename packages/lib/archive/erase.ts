@@ -52,10 +52,9 @@ function replaceTables({ db, device }: Core): Promise<void> {
   });
 }
 
-/** Leaves the app as it was when installed: no memory, model, setting or file. */
-export async function deleteAllData(
-  notebook: Core & { recording: Recording; downloads: Downloads },
-): Promise<void> {
+type Erasable = Core & { recording: Recording; downloads: Downloads };
+
+async function erase(notebook: Erasable): Promise<void> {
   const { db, device, recording, downloads } = notebook;
   await Promise.all([recording.discardAll(), downloads.discard()]);
   try {
@@ -68,4 +67,9 @@ export async function deleteAllData(
       tx.erases();
     });
   }
+}
+
+/** Leaves the app as it was when installed: no memory, model, setting or file. */
+export function deleteAllData(notebook: Erasable): Promise<void> {
+  return notebook.gate.closeFor(() => erase(notebook));
 }

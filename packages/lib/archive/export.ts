@@ -21,6 +21,8 @@ export interface Exported {
 
 // Few enough that a save or a search made meanwhile does not wait for its turn.
 const MEMORIES_PER_READ = 25;
+// A deletion empties this folder, so an export that finds the file gone may hold deleted words.
+const WITNESS = `${FOLDERS.shared}/export-under-way`;
 
 /** Gives the memory with its files named as in the archive. Plain names survive any zip tool. */
 async function copyFiles(files: FileStore, folder: string, memory: ArchivedMemory) {
@@ -53,6 +55,7 @@ async function layOut(core: Core, folder: string, exportedAt: number, onProgress
 
   let rows = await readMemories(db, 0, MEMORIES_PER_READ);
   while (rows.length > 0) {
+    core.gate.refuseIfErasing();
     const memories: ArchivedMemory[] = [];
     for (const row of rows) {
       const memory = await copyFiles(files, folder, row.memory);
@@ -81,20 +84,28 @@ export async function exportNotebook(core: Core, onProgress: OnProgress): Promis
   const name = `Wrenkeep-${isoStamp(now).day}.zip`;
   const path = `${FOLDERS.shared}/${name}`;
 
-  await files.remove(FOLDERS.shared);
-  const { models, ...kept } = await readStorageUse(core.db);
-  const bytes = Object.values(kept).reduce((sum, size) => sum + size);
-  await requireRoom(files, bytes);
-
-  const exported = await inWorkspace(core.device, async (workspace) => {
-    const [folder, zipPath] = [`${workspace}/notebook`, `${workspace}/${name}`];
-    const laidOut = await layOut(core, folder, now.capturedAt, between(0, 0.5, onProgress));
-    // Those copies take no room on iOS, and all of it on Android.
+  const exported = await inWorkspace(core, async (workspace) => {
+    core.gate.refuseIfErasing();
+    await files.remove(FOLDERS.shared);
+    const { models, ...kept } = await readStorageUse(core.db);
+    const bytes = Object.values(kept).reduce((sum, size) => sum + size);
     await requireRoom(files, bytes);
-    await archiver.pack(folder, zipPath, between(0.5, 1, onProgress));
-    await files.move(zipPath, path);
-    return laidOut;
+
+    const [folder, zipPath] = [`${workspace}/notebook`, `${workspace}/${name}`];
+    try {
+      await appendText(files, WITNESS, name);
+      const laidOut = await layOut(core, folder, now.capturedAt, between(0, 0.5, onProgress));
+      // Those copies take no room on iOS, and all of it on Android.
+      await requireRoom(files, bytes);
+      await archiver.pack(folder, zipPath, between(0.5, 1, onProgress));
+      await files.move(zipPath, path);
+      return (await files.sizeOf(WITNESS)) ? laidOut : null;
+    } finally {
+      await files.remove(WITNESS);
+    }
   });
+  core.gate.refuseIfErasing();
+  if (!exported) return exportNotebook(core, onProgress);
 
   await system.shareFile({ path, name, mimeType: "application/zip" });
   await changeSettings(core, { lastExportAt: now.capturedAt });

@@ -96,7 +96,9 @@ export const memorySchema = z
     versions: z.array(version),
     sentences: z.array(sentence),
     checklist: z.array(z.object({ text, done: z.boolean() })),
-    tags: z.array(z.object({ name: tagName, origin: z.enum(["auto", "user"]) })),
+    tags: z.array(
+      z.object({ name: tagName, origin: z.enum(["auto", "user"]), isFromHashtag: z.boolean() }),
+    ),
     removedTags: z.array(text),
     entities: z.array(
       z.object({

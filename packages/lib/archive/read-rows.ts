@@ -23,6 +23,7 @@ const ASSET = `'file', localPath, 'thumbnail', thumbnailPath,
   ${named("originalName, mimeType, sizeBytes, durationMs, width, height")},
   'waveform', json(waveform)`;
 const VERSION = `${named("kind, language, modelId, createdAt")}, ${flag("isShown")}, 'text', text`;
+const TAG = `${named("name, origin")}, ${flag("isFromHashtag")}`;
 // A job with no checkpoint starts over, so its progress is not kept.
 const JOB = `${named("kind, createdAt, language, effort, checkpoint, error")},
   'state', iif(state = 'failed', state, 'queued'), 'progress', iif(checkpoint IS NULL, 0, progress),
@@ -39,7 +40,7 @@ const MEMORY = `json_object(
   'sentences',
     ${each(named("startMs, endMs, confidence, text"), `transcript_segments ${BY_ID}`, "position")},
   'checklist', ${each(`'text', text, ${flag("done")}`, `checklist_items ${BY_ID}`, "position")},
-  'tags', ${each(named("name, origin"), `memory_tags JOIN tags ON key = tagKey ${BY_KEY}`, "name")},
+  'tags', ${each(TAG, `memory_tags JOIN tags ON key = tagKey ${BY_KEY}`, "name")},
   'removedTags', json((SELECT json_group_array(name) FROM removed_tags ${BY_KEY})),
   'entities', ${each(
     named("name, tagName, kind"),

@@ -120,9 +120,10 @@ export function restoreNotebook(
 ): Promise<Restored> {
   const { db, device } = core;
   const { files } = device;
-  return inWorkspace(device, async (workspace) => {
+  return inWorkspace(core, async (workspace) => {
     const zipPath = `${workspace}/archive.zip`;
     try {
+      core.gate.refuseIfErasing();
       await requireRoom(files, picked.sizeBytes ?? 0);
       // Android's picker gives an address that only the system can read.
       await files.copyIn(picked.uri, zipPath);
@@ -143,6 +144,7 @@ export function restoreNotebook(
 
     const restored: Restored = { added: 0, kept: 0 };
     async function add(memories: ArchivedMemory[]): Promise<void> {
+      core.gate.refuseIfErasing();
       const added = await addMissing(core, root, memories);
       restored.added += added;
       restored.kept += memories.length - added;

@@ -1,14 +1,15 @@
 import { FOLDERS } from "@/packages/constants/folders";
 import type { OnProgress } from "@/packages/types/archiver";
-import type { Device } from "@/packages/types/device";
 
-/** Lends an empty folder. After a kill, the next launch removes it. */
+import type { Core } from "../core";
+
+/** Lends an empty folder, which Delete all data waits for. After a kill, the next launch removes it. */
 export async function inWorkspace<Result>(
-  { files, system }: Device,
+  { gate, device: { files, system } }: Core,
   work: (folder: string) => Promise<Result>,
 ): Promise<Result> {
   const folder = `${FOLDERS.scratch}/${system.newId()}`;
-  return work(folder).finally(() => files.remove(folder));
+  return gate.holdFor(work(folder).finally(() => files.remove(folder)));
 }
 
 /** Reports one step's progress as its share of the whole. */

@@ -1,29 +1,14 @@
-import type { SqlValue } from "@/packages/types/storage";
-
 import { TOPICS, type Transaction } from "../db/database";
+import { insertMissing, type JsonRow } from "../insert-missing";
 import { refreshStatus } from "../jobs/queue";
 import { previewOf } from "../memories/versions";
 import { reindexMemory } from "../search/indexing";
 import type { ArchivedMemory, ArchiveHeader } from "./format";
 
-type Row = Record<string, Exclude<SqlValue, Uint8Array> | boolean>;
-
 /** Where a restored memory's files lie in the file store. */
 export interface StoredPaths {
   localPath: string;
   thumbnailPath: string | null;
-}
-
-/** The keys go into the statement. They are ours, as the schema drops any that it does not know. */
-async function insertMissing(tx: Transaction, table: string, rows: Row[]): Promise<void> {
-  if (rows.length === 0) return;
-  const columns = Object.keys(rows[0]);
-  await tx.run(
-    `INSERT INTO ${table} (${columns})
-     SELECT ${columns.map((column) => `value ->> '${column}'`)} FROM json_each(?) WHERE true
-     ON CONFLICT DO NOTHING`,
-    JSON.stringify(rows),
-  );
 }
 
 async function insertLinks(tx: Transaction, memoryKey: number, memory: ArchivedMemory) {
@@ -32,8 +17,8 @@ async function insertLinks(tx: Transaction, memoryKey: number, memory: ArchivedM
     const rows = tags.map(({ name }) => ({ id: tx.newId(), name }));
     await insertMissing(tx, "tags", rows);
     await tx.run(
-      `INSERT OR IGNORE INTO memory_tags (memoryKey, tagKey, origin)
-       SELECT ?, tags.key, value ->> 'origin'
+      `INSERT OR IGNORE INTO memory_tags (memoryKey, tagKey, origin, isFromHashtag)
+       SELECT ?, tags.key, value ->> 'origin', value ->> 'isFromHashtag'
        FROM json_each(?) CROSS JOIN tags ON name = value ->> 'name'`,
       memoryKey,
       JSON.stringify(tags),
@@ -54,6 +39,7 @@ async function insertLinks(tx: Transaction, memoryKey: number, memory: ArchivedM
   if (position) await insertMissing(tx, "memory_positions", [{ memoryKey, ...position }]);
 }
 
+/** Its keys go into statements. They are ours, as the schema drops any that it does not know. */
 export async function insertArchivedMemory(
   tx: Transaction,
   memory: ArchivedMemory,
@@ -61,12 +47,12 @@ export async function insertArchivedMemory(
 ): Promise<void> {
   const { asset, recognition, versions, sentences, checklist, jobs, ...rest } = memory;
   const { tags, removedTags, entities, position, ...columns } = rest;
-  const owned = <Given extends Row>(row: Given) => ({
+  const owned = <Given extends JsonRow>(row: Given) => ({
     id: tx.newId(),
     memoryId: memory.id,
     ...row,
   });
-  const inOrder = (rows: Row[]) => rows.map((row, at) => owned({ position: at, ...row }));
+  const inOrder = (rows: JsonRow[]) => rows.map((row, at) => owned({ position: at, ...row }));
 
   const original = versions.find(({ kind }) => kind === "original");
   const lastEdit = versions.filter(({ kind }) => kind === "edit").at(-1);

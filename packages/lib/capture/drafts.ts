@@ -2,6 +2,7 @@ import type { LocalMoment } from "@/packages/types/model";
 
 import type { Core } from "../core";
 import type { Transaction } from "../db/database";
+import { storable } from "../text/storable";
 import { localMoment } from "./new-memory";
 
 export interface NoteText {
@@ -27,8 +28,8 @@ export function keepDraft(
       memoryId,
       capturedAt,
       utcOffsetMinutes,
-      title,
-      body,
+      storable(title),
+      storable(body),
     ),
   );
 }

@@ -7,6 +7,7 @@ import type { Transaction } from "../db/database";
 import { Refusal } from "../errors";
 import { addVersion, queueAutoTagging, readShownVersion, refreshText } from "../memories/versions";
 import { formatNumber } from "../text/format";
+import { storable } from "../text/storable";
 import { takeDraft, type NoteText } from "./drafts";
 import { insertMemory, localMoment } from "./new-memory";
 
@@ -17,13 +18,10 @@ function refuseIfLonger(what: string, text: string, limit: number): void {
   );
 }
 
-// Pasted text brings other line ends, and sometimes NULs, at which SQLite's C strings would stop.
-const tidy = (text: string) => text.replace(/\r\n?/g, "\n").replaceAll("\0", " ");
-
 function checked({ title, body }: NoteText): { title: string | null; text: string } {
   refuseIfLonger("title", title, MAX_TITLE_CHARS);
   refuseIfLonger("note", body, MAX_NOTE_CHARS);
-  return { title: tidy(title).trim() || null, text: tidy(body) };
+  return { title: storable(title).trim() || null, text: storable(body) };
 }
 
 export async function insertNote(

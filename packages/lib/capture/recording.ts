@@ -127,6 +127,7 @@ export async function openRecording(core: Core): Promise<Recording> {
   }
 
   async function begin(): Promise<void> {
+    core.gate.refuseIfErasing();
     const limitMs = await longestRecordingMs(device, 0);
     if (limitMs < SHORTEST_ALLOWANCE_MS) throw new Refusal(STORAGE_FULL);
     const take = await device.recorder.prepare({

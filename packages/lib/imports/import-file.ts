@@ -8,6 +8,7 @@ import { explain, Refusal, STORAGE_FULL } from "../errors";
 import { enqueueJob } from "../jobs/queue";
 import { discardFiles, reserveFiles } from "../memories/loose-files";
 import { formatBytes, formatNumber } from "../text/format";
+import { storable } from "../text/storable";
 import { PDF, readKind } from "./file-kind";
 import { inspect } from "./inspect";
 
@@ -19,14 +20,14 @@ function checkSize(sizeBytes: number): void {
   throw new Refusal(`Files over ${formatBytes(MAX_IMPORT_BYTES)} are too large to keep.`);
 }
 
-/** Keeps an untouched copy of the file as a new memory, queues its reading, and gives its id. */
-export async function importFile(core: Core, picked: PickedFile): Promise<string> {
+async function keepFile(core: Core, picked: PickedFile): Promise<string> {
   const { files, media, system } = core.device;
   const stem = system.newId();
   const arrivalPath = `${FOLDERS.media}/${stem}-arriving`;
   const thumbnailPath = `${FOLDERS.thumbnails}/${stem}.jpg`;
   const reserved = [arrivalPath, thumbnailPath];
   try {
+    core.gate.refuseIfErasing();
     checkSize(picked.sizeBytes ?? 0);
     if ((picked.sizeBytes ?? 0) > (await files.freeBytes())) throw new Refusal(STORAGE_FULL);
     await reserveFiles(core, reserved);
@@ -51,9 +52,10 @@ export async function importFile(core: Core, picked: PickedFile): Promise<string
       thumbnailPath,
     );
     return await core.db.write(async (tx) => {
+      core.gate.refuseIfErasing();
       const id = await insertMediaMemory(tx, memory, {
         ...asset,
-        originalName: picked.name || null,
+        originalName: storable(picked.name ?? "") || null,
       });
       if (memory.notice) return id;
       if (kind.type === "photo") {
@@ -71,14 +73,18 @@ export async function importFile(core: Core, picked: PickedFile): Promise<string
   }
 }
 
+/** Keeps an untouched copy of the file as a new memory, queues its reading, and gives its id. */
+export function importFile(core: Core, picked: PickedFile): Promise<string> {
+  return core.gate.holdFor(keepFile(core, picked));
+}
+
 export interface ImportOutcome {
   memoryIds: string[];
   /** What to tell the owner of the files that were not kept. */
   complaint: string | null;
 }
 
-/** Imports one file after another. A file that fails does not stop the rest. */
-export async function importFiles(
+async function keepFiles(
   core: Core,
   files: PickedFile[],
   onStart: (place: number) => void,
@@ -88,7 +94,7 @@ export async function importFiles(
   for (const [place, picked] of files.entries()) {
     onStart(place);
     try {
-      memoryIds.push(await importFile(core, picked));
+      memoryIds.push(await keepFile(core, picked));
     } catch (error) {
       failures.push({
         name: picked.name ? `“${picked.name}”` : "the file",
@@ -100,4 +106,13 @@ export async function importFiles(
   const [{ name, reason }, ...others] = failures;
   const more = others.length > 0 ? ` and ${formatNumber(others.length)} more` : "";
   return { memoryIds, complaint: `Couldn’t import ${name}${more}. ${reason}` };
+}
+
+/** Imports one file after another. A file that fails does not stop the rest. */
+export function importFiles(
+  core: Core,
+  files: PickedFile[],
+  onStart: (place: number) => void,
+): Promise<ImportOutcome> {
+  return core.gate.holdFor(keepFiles(core, files, onStart));
 }

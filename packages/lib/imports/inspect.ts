@@ -45,7 +45,7 @@ export async function inspect(
     const header = await readMovieHeader(read, sizeBytes);
     // Transcription and the player each say so if they cannot open it.
     const durationMs = header?.durationMs ?? (await media.durationOf(uri).catch(() => null));
-    if (durationMs) asset.durationMs = Math.ceil(durationMs);
+    if (durationMs && durationMs > 0) asset.durationMs = Math.ceil(durationMs);
   }
   return { memory, asset };
 }

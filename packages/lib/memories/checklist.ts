@@ -2,16 +2,12 @@ import type { ChecklistItem, TextVersion } from "@/packages/types/model";
 
 import type { Core } from "../core";
 import type { Sql, Transaction } from "../db/database";
+import { insertMissing } from "../insert-missing";
 import { isChecklistItem, isTicked, parseBlocks, type Block } from "../text/markdown";
 
-const itemsIn = (body: string) =>
-  parseBlocks(body)
-    .filter(isChecklistItem)
-    .map((block) => ({ text: block.text.trim(), typedAsDone: isTicked(block) }));
-
 /** Hands each row out once, by its words; rows with the same words go in their order. */
-function takerByText(rows: ChecklistItem[]): (text: string) => ChecklistItem | undefined {
-  const waiting = new Map(rows.map(({ text }): [string, ChecklistItem[]] => [text, []]));
+function takerByText<Row extends { text: string }>(rows: Row[]): (text: string) => Row | undefined {
+  const waiting = new Map(rows.map(({ text }): [string, Row[]] => [text, []]));
   for (const row of [...rows].reverse()) waiting.get(row.text)?.push(row);
   return (text) => waiting.get(text)?.pop();
 }
@@ -24,23 +20,41 @@ export async function readChecklist(sql: Sql, memoryId: string): Promise<Checkli
   return rows.map((row) => ({ ...row, done: Boolean(row.done) }));
 }
 
-/** Rebuilds the rows from the text. A tick follows its item's words, unless its box was retyped. */
+/**
+ * Rebuilds the rows from the text. A tick follows its item's words, as the previous body or the
+ * version that was edited has them, unless its box was retyped.
+ */
 export async function syncChecklist(
   tx: Transaction,
   memoryId: string,
   previousBody: string,
   body: string,
+  editedFrom: VersionText | null,
 ): Promise<void> {
-  const previousItems = itemsIn(previousBody);
-  const take = takerByText(previousItems.length > 0 ? await readChecklist(tx, memoryId) : []);
-  await tx.run("DELETE FROM checklist_items WHERE memoryId = ?", memoryId);
-  for (const [position, { text, typedAsDone }] of itemsIn(body).entries()) {
-    const row = take(text);
-    const keepsTick = row && previousItems[row.position]?.typedAsDone === typedAsDone;
-    const done = Number(keepsTick ? row.done : typedAsDone);
-    const id = row?.id ?? tx.newId();
-    await tx.insert("checklist_items", { id, memoryId, position, done, text });
-  }
+  const checklist = await readChecklist(tx, memoryId);
+  const wordingsIn = (version: VersionText | null) =>
+    (version && checklist.length > 0 ? pairWithItems(version, checklist) : []).flatMap(
+      ({ block, item }) =>
+        item ? { ...item, text: block.text.trim(), typedAsDone: isTicked(block) } : [],
+    );
+  const take = takerByText([
+    ...wordingsIn(editedFrom),
+    ...wordingsIn({ kind: "edit", text: previousBody }),
+  ]);
+  const unclaimed = new Set(checklist.map(({ id }) => id));
+
+  const rows = parseBlocks(body)
+    .filter(isChecklistItem)
+    .map((block, position) => {
+      const text = block.text.trim();
+      let earlier = take(text);
+      while (earlier && !unclaimed.delete(earlier.id)) earlier = take(text);
+      const done = earlier?.typedAsDone === isTicked(block) ? earlier.done : isTicked(block);
+      return { id: earlier?.id ?? tx.newId(), memoryId, position, done, text };
+    });
+  if (checklist.length > 0)
+    await tx.run("DELETE FROM checklist_items WHERE memoryId = ?", memoryId);
+  await insertMissing(tx, "checklist_items", rows);
 }
 
 export function tickItem(

@@ -1,3 +1,4 @@
+import { FOLDERS } from "@/packages/constants/folders";
 import type { RecognitionSource, TextVersion } from "@/packages/types/model";
 
 import type { Core } from "../core";
@@ -16,7 +17,11 @@ export type NewVersion = Pick<TextVersion, "memoryId" | "kind" | "language" | "t
 const PREVIEW_CHARS = 280;
 
 export function previewOf(text: string): string {
-  const lines = toPlainText(text.trimStart().slice(0, PREVIEW_CHARS * 2)).split("\n");
+  const start = text
+    .trimStart()
+    .slice(0, PREVIEW_CHARS * 2)
+    .replace(/[\ud800-\udbff]$/, "");
+  const lines = toPlainText(start).split("\n");
   const opening = lines.map((line) => line.trim()).filter(Boolean);
   return Array.from(opening.join("\n")).slice(0, PREVIEW_CHARS).join("");
 }
@@ -43,7 +48,11 @@ export async function refreshText(tx: Transaction, memoryId: string): Promise<vo
 }
 
 /** Follows a change of the memory's own words: its body, checklist, hashtags and auto tags. */
-async function followOwnText(tx: Transaction, memoryId: string): Promise<void> {
+async function followOwnText(
+  tx: Transaction,
+  memoryId: string,
+  editedFrom: TextVersion | null = null,
+): Promise<void> {
   const [{ previous, latest }] = await tx.all<{ previous: string | null; latest: string | null }>(
     `SELECT body AS previous, (
        SELECT text FROM text_versions
@@ -54,7 +63,7 @@ async function followOwnText(tx: Transaction, memoryId: string): Promise<void> {
   );
   if (latest !== previous) {
     await tx.run("UPDATE memories SET body = ? WHERE id = ?", latest, memoryId);
-    await syncChecklist(tx, memoryId, previous ?? "", latest ?? "");
+    await syncChecklist(tx, memoryId, previous ?? "", latest ?? "", editedFrom);
     await syncHashtags(tx, memoryId, previous ?? "", latest ?? "");
   }
   await queueAutoTagging(tx, memoryId);
@@ -82,11 +91,12 @@ export async function addVersion(
   { memoryId, kind, language, text, modelId = null }: NewVersion,
   { show }: { show: boolean },
 ): Promise<void> {
+  const editedFrom = kind === "edit" ? await readShownVersion(tx, memoryId) : null;
   if (show) await hideAll(tx, memoryId);
   const version = { id: tx.newId(), memoryId, kind, language, text, modelId };
   await tx.insert("text_versions", { ...version, createdAt: tx.now, isShown: Number(show) });
   if (!show) await showFallback(tx, memoryId);
-  if (kind === "original" || kind === "edit") await followOwnText(tx, memoryId);
+  if (kind === "original" || kind === "edit") await followOwnText(tx, memoryId, editedFrom);
   await refreshText(tx, memoryId);
 }
 
@@ -124,8 +134,11 @@ export function showVersion({ db }: Core, { id, memoryId }: VersionHandle): Prom
   });
 }
 
-export function deleteVersion({ db }: Core, { id, memoryId }: VersionHandle): Promise<void> {
-  return db.write(async (tx) => {
+export async function deleteVersion(
+  { db, device }: Core,
+  { id, memoryId }: VersionHandle,
+): Promise<void> {
+  await db.write(async (tx) => {
     const deleted = await tx.first<Pick<TextVersion, "kind">>(
       "DELETE FROM text_versions WHERE id = ? RETURNING kind",
       id,
@@ -139,4 +152,6 @@ export function deleteVersion({ db }: Core, { id, memoryId }: VersionHandle): Pr
     await refreshStatus(tx, memoryId);
     tx.erases();
   });
+  // The last export may hold it too.
+  await device.files.remove(FOLDERS.shared);
 }

@@ -3,9 +3,9 @@ import type { LocalModel } from "@/packages/types/models";
 
 import type { Core } from "../core";
 import { Refusal } from "../errors";
+import { takeTurns } from "../turns";
 import { changeModels, obstacleTo, readShelf } from "./shelf";
 import { transferModel, USUAL_PACE, type Pace } from "./transfer";
-import { takeTurns } from "../turns";
 
 export interface Downloads {
   /** Begins a download, or goes on with a failed one. Resolves once it is under way. */
@@ -43,6 +43,7 @@ export async function openDownloads(core: Core, pace: Pace = USUAL_PACE): Promis
   }
 
   async function start(id: string): Promise<void> {
+    core.gate.refuseIfErasing();
     const shelf = await readShelf(core);
     const model = shelf.models.find((each) => each.id === id);
     if (!model) throw new Refusal("This model is no longer offered.");

@@ -1,4 +1,5 @@
 import { parseLine } from "../text/markdown";
+import { storable } from "../text/storable";
 import { splitLines, withoutChatter } from "./chatter";
 import { isFaithfulPolish, isLikelyTranslation } from "./faithfulness";
 import { withTagsOf, type Rewrite } from "./prompts";
@@ -10,7 +11,7 @@ const LONG_LINE_CHARS = 600;
 /** The model's answer as one line for each line of the source. Throws if it must not be saved. */
 export function readAnswer({ kind }: Rewrite, source: string[], answer: string): string[] {
   const passage = source.join("\n");
-  const given = splitLines(withTagsOf(passage, withoutChatter(answer, passage)));
+  const given = splitLines(withTagsOf(passage, withoutChatter(storable(answer), passage)));
   if (given.length === 0) throw new UnusableAnswer("empty");
 
   const isOneLongLine = source.length === 1 && passage.length > LONG_LINE_CHARS;

@@ -69,7 +69,7 @@ function unwrapped(answer: string, source: string): string {
 
 /** An answer without what the model said around it: reasoning, preamble, quotes and remarks. */
 export function withoutChatter(answer: string, source: string): string {
-  const spoken = answer.replace(/\r\n?/g, "\n").replace(REASONING, "");
+  const spoken = answer.replace(REASONING, "");
   const [, note = spoken] = /<note>([^]*)<\/note>/.exec(spoken) ?? [];
   return [unwrapped, withoutPreamble, withoutRemarks, unwrapped].reduce(
     (text, strip) => strip(text, source),

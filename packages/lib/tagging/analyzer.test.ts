@@ -1,9 +1,9 @@
 import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
-import { MAX_NOTE_CHARS } from "@/packages/constants/limits";
+import { MAX_ANALYZED_CHARS, MAX_NOTE_CHARS } from "@/packages/constants/limits";
 
-import { createAnalyzer, MAX_ANALYZED_CHARS } from "./analyzer";
+import { createAnalyzer } from "./analyzer";
 import { sentimentOf } from "./rule";
 import { toTagName } from "./tag-name";
 import { createTextAnalyzer } from "./text-analyzer";

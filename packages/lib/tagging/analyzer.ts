@@ -1,4 +1,4 @@
-import { MAX_NOTE_CHARS, MAX_TITLE_CHARS } from "@/packages/constants/limits";
+import { MAX_ANALYZED_CHARS } from "@/packages/constants/limits";
 import type { Analyzer, Entity, LanguageEngine, Mention } from "@/packages/types/analyzer";
 
 import { breathe } from "../breathe";
@@ -8,9 +8,6 @@ import { chooseTags, rankEntities, type Sightings } from "./rule";
 import { spellAsTag } from "./tag-name";
 
 export const ENGLISH = "en";
-
-/** Any note is read to its end; a longer document is judged by this much of its opening. */
-export const MAX_ANALYZED_CHARS = MAX_TITLE_CHARS + 1 + MAX_NOTE_CHARS;
 
 /** Engines find few names outside English, so there the notebook's own are looked for too. */
 function knownNamesMissed(text: string, found: Mention[], known: Map<string, Entity>): Mention[] {

@@ -1,3 +1,5 @@
+import { MAX_HASHTAGS } from "@/packages/constants/limits";
+
 import { fitsInTag, spellAsTag } from "./tag-name";
 
 /** It follows a space or an opening mark, so "C#" and an address's "/#top" are not hashtags. */
@@ -11,7 +13,8 @@ const COLOUR = /^(?=.*\d)[\da-f]{6}$/;
 export function findHashtags(body: string): Set<string> {
   if (!body.includes("#")) return new Set();
   const names = Array.from(body.replace(CODE, " ").matchAll(HASHTAG), ([tag]) => spellAsTag(tag));
-  return new Set(
+  const tags = new Set(
     names.filter((name) => /\p{L}/u.test(name) && !COLOUR.test(name) && fitsInTag(name)),
   );
+  return new Set([...tags].slice(0, MAX_HASHTAGS));
 }

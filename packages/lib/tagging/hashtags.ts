@@ -1,8 +1,8 @@
 import type { Transaction } from "../db/database";
 import { findHashtags } from "./find-hashtags";
-import { addTags, unlinkTags } from "./tags";
+import { addTags, MEMORY_KEY, unlinkTags } from "./tags";
 
-const without = (names: Set<string>, others: Set<string>) =>
+const without = (names: Iterable<string>, others: Set<string>) =>
   [...names].filter((name) => !others.has(name));
 
 /** Follows only what the edit changed, so a hashtag whose tag was removed by hand stays removed. */
@@ -14,6 +14,20 @@ export async function syncHashtags(
 ): Promise<void> {
   const before = findHashtags(previousBody);
   const after = findHashtags(body);
-  await unlinkTags(tx, memoryId, without(before, after));
-  await addTags(tx, memoryId, without(after, before), "user");
+  if (before.size > 0) {
+    const held = await tx.all<{ name: string }>(
+      `SELECT name FROM memory_tags JOIN tags ON key = tagKey
+       WHERE memoryKey = ${MEMORY_KEY} AND isFromHashtag`,
+      memoryId,
+    );
+    await unlinkTags(
+      tx,
+      memoryId,
+      without(
+        held.map(({ name }) => name),
+        after,
+      ),
+    );
+  }
+  await addTags(tx, memoryId, without(after, before), "hashtag");
 }

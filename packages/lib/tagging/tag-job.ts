@@ -1,12 +1,13 @@
-import { UNKNOWN_LANGUAGE } from "@/packages/constants/languages";
-import type { AnalysisHints, Entity } from "@/packages/types/analyzer";
+import type { Entity } from "@/packages/types/analyzer";
 
 import type { Sql, Transaction } from "../db/database";
+import { insertMissing } from "../insert-missing";
 import type { JobHandler } from "../jobs/handler";
-import { MAX_ANALYZED_CHARS } from "./analyzer";
 import { readKnownNames } from "./known-names";
 import { sentimentOf } from "./rule";
-import { addTags, MEMORY_KEY, readTags, toTagName, unlinkTags } from "./tags";
+import { readSubject } from "./subject";
+import { toTagName } from "./tag-name";
+import { addTags, MEMORY_KEY, readTags, unlinkTags } from "./tags";
 
 async function readSettledTags(sql: Sql, memoryId: string): Promise<string[]> {
   const rows = await sql.all<{ name: string }>(
@@ -17,28 +18,6 @@ async function readSettledTags(sql: Sql, memoryId: string): Promise<string[]> {
     memoryId,
   );
   return rows.map(({ name }) => name);
-}
-
-/** The title and the owner's latest text, else the original. A model's words are never tagged. */
-async function readSubject(sql: Sql, memoryId: string, deviceLanguage: string) {
-  const [{ key, text, language }] = await sql.all<{ key: number; text: string; language: string }>(
-    `SELECT m.key, concat_ws(char(10), title, substr(text, 1, ?2)) AS text,
-       coalesce(nullif(language, ?3), ?4) AS language
-     FROM memories m LEFT JOIN text_versions v ON v.key = (
-       SELECT key FROM text_versions WHERE memoryId = ?1 AND kind IN ('edit', 'original')
-       ORDER BY kind = 'edit' DESC, key DESC LIMIT 1)
-     WHERE m.id = ?1`,
-    memoryId,
-    MAX_ANALYZED_CHARS,
-    UNKNOWN_LANGUAGE,
-    deviceLanguage,
-  );
-  const hints: AnalysisHints = {
-    likelyLanguage: language,
-    knownNames: await readKnownNames(sql, key, text),
-    settledTags: await readSettledTags(sql, memoryId),
-  };
-  return { text, hints };
 }
 
 async function replaceAutoTags(tx: Transaction, memoryId: string, chosen: string[]) {
@@ -53,16 +32,16 @@ async function replaceAutoTags(tx: Transaction, memoryId: string, chosen: string
 
 /** Links that still hold are left alone, so their entities keep their places in the graph. */
 async function replaceEntities(tx: Transaction, memoryId: string, entities: Entity[]) {
-  const rows = JSON.stringify(
-    entities.map(({ kind, name }) => ({ id: tx.newId(), kind, name, tagName: toTagName(name) })),
-  );
+  const named = entities.map(({ kind, name }) => ({
+    id: tx.newId(),
+    kind,
+    name,
+    tagName: toTagName(name),
+  }));
+  await insertMissing(tx, "entities", named);
+  const rows = JSON.stringify(named);
   const keys = `SELECT entities.key FROM json_each(?2)
     CROSS JOIN entities ON tagName = value ->> 'tagName' AND kind = value ->> 'kind'`;
-  await tx.run(
-    `INSERT OR IGNORE INTO entities (id, kind, name, tagName)
-     SELECT value ->> 'id', value ->> 'kind', value ->> 'name', value ->> 'tagName' FROM json_each(?)`,
-    rows,
-  );
   await tx.run(
     `INSERT OR IGNORE INTO memory_entities SELECT ${MEMORY_KEY}, key FROM (${keys})`,
     memoryId,
@@ -78,10 +57,13 @@ async function replaceEntities(tx: Transaction, memoryId: string, entities: Enti
 }
 
 export const tagJob: JobHandler = async ({ db, device, job: { memoryId } }) => {
-  const { text, hints } = await db.read((sql) =>
-    readSubject(sql, memoryId, device.system.language()),
-  );
-  const { tags, entities, sentimentScore } = await device.analyzer.tag(text, hints);
+  const subject = await readSubject(db, memoryId);
+  if (!subject) return async () => {};
+  const { tags, entities, sentimentScore } = await device.analyzer.tag(subject.text, {
+    likelyLanguage: subject.language ?? device.system.language(),
+    knownNames: await readKnownNames(db, subject.key, subject.text),
+    settledTags: await readSettledTags(db, memoryId),
+  });
 
   return async (tx) => {
     await replaceEntities(tx, memoryId, entities);

@@ -2,11 +2,14 @@ import { MAX_TAG_CHARS } from "@/packages/constants/limits";
 
 // Pasted text brings these along unseen. Joiners stay, as emoji and Persian need them.
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+// No tag holds more, and normalising a run of marks takes time by its square.
+const SURPLUS_MARKS = new RegExp(`(\\p{M}{${MAX_TAG_CHARS * 2}})\\p{M}+`, "gu");
 
 /** The one spelling of a tag, at any length. */
 export function spellAsTag(text: string): string {
   return text
     .replace(INVISIBLE, "")
+    .replace(SURPLUS_MARKS, "$1")
     .replace(/[\s\p{Cc}]+/gu, " ")
     .replace(/^[ #]+/, "")
     .trimEnd()

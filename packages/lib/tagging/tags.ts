@@ -5,11 +5,12 @@ import type { TagOrigin } from "@/packages/types/model";
 import type { Core } from "../core";
 import type { Sql, Transaction } from "../db/database";
 import { Refusal } from "../errors";
+import { insertMissing } from "../insert-missing";
 import { enqueueJob } from "../jobs/queue";
 import { reindexTags } from "../search/indexing";
+import { storable } from "../text/storable";
+import { readSubject } from "./subject";
 import { fitsInTag, spellAsTag, toTagName } from "./tag-name";
-
-export { toTagName };
 
 export interface MemoryTag {
   name: string;
@@ -69,34 +70,40 @@ export async function suggestTags(
   return rows.map(({ name }) => name);
 }
 
-/** An owner's tag takes over an auto tag of its name, and undoes an earlier removal. */
+/**
+ * An owner's tag takes over an auto tag of its name, and undoes an earlier removal. A hashtag is an
+ * owner's tag, but gives way to one that is added by hand.
+ */
 export async function addTags(
   tx: Transaction,
   memoryId: string,
   names: string[],
-  origin: TagOrigin,
+  source: TagOrigin | "hashtag",
 ): Promise<void> {
   const spelled = names.map(toTagName).filter(Boolean);
   if (spelled.length === 0) return;
-  const byNewId = JSON.stringify(Object.fromEntries(spelled.map((name) => [tx.newId(), name])));
-  await tx.run(
-    "INSERT OR IGNORE INTO tags (id, name) SELECT key, value FROM json_each(?)",
-    byNewId,
+  const origin = source === "auto" ? source : "user";
+  await insertMissing(
+    tx,
+    "tags",
+    spelled.map((name) => ({ id: tx.newId(), name })),
   );
   await tx.run(
-    `INSERT INTO memory_tags (memoryKey, tagKey, origin)
-     SELECT ${MEMORY_KEY}, key, ?3 FROM tags WHERE name IN (SELECT value FROM json_each(?2))
-     ON CONFLICT DO UPDATE SET origin = 'user' WHERE excluded.origin = 'user'`,
+    `INSERT INTO memory_tags (memoryKey, tagKey, origin, isFromHashtag)
+     SELECT ${MEMORY_KEY}, key, ?3, ?4 FROM tags WHERE name IN (SELECT value FROM json_each(?2))
+     ON CONFLICT DO UPDATE SET origin = ?3, isFromHashtag = ?4
+     WHERE ?3 = 'user' AND (origin = 'auto' OR isFromHashtag)`,
     memoryId,
-    byNewId,
+    JSON.stringify(spelled),
     origin,
+    Number(source === "hashtag"),
   );
   if (origin === "user") {
     await tx.run(
       `DELETE FROM removed_tags
        WHERE memoryKey = ${MEMORY_KEY} AND name IN (SELECT value FROM json_each(?2))`,
       memoryId,
-      byNewId,
+      JSON.stringify(spelled),
     );
   }
   await reindexTags(tx, memoryId);
@@ -121,7 +128,7 @@ export async function unlinkTags(
 }
 
 export async function addTag({ db }: Core, memoryId: string, typed: string): Promise<void> {
-  const name = spellAsTag(typed);
+  const name = spellAsTag(storable(typed));
   if (!name) throw new Refusal("Type a name for the tag.");
   if (!fitsInTag(name)) {
     throw new Refusal(
@@ -131,14 +138,25 @@ export async function addTag({ db }: Core, memoryId: string, typed: string): Pro
   await db.write((tx) => addTags(tx, memoryId, [name], "user"));
 }
 
-/** Remembers the removal, so that tagging never brings this name back to this memory. */
+async function taggingMightAdd(sql: Sql, memoryId: string, name: string): Promise<boolean> {
+  const wasFound = await sql.first(
+    `SELECT 1 FROM memory_entities JOIN entities ON key = entityKey
+     WHERE memoryKey = ${MEMORY_KEY} AND tagName = ?2
+     UNION ALL SELECT 1 FROM memory_tags JOIN tags ON key = tagKey
+     WHERE memoryKey = ${MEMORY_KEY} AND name = ?2 AND origin = 'auto'`,
+    memoryId,
+    name,
+  );
+  if (wasFound) return true;
+  return spellAsTag((await readSubject(sql, memoryId))?.text ?? "").includes(name);
+}
+
+/** Tagging never brings the name back to this memory. One that only the owner knew leaves no trace. */
 export function removeTag({ db }: Core, memoryId: string, name: string): Promise<void> {
   return db.write(async (tx) => {
-    await tx.run(
-      "INSERT OR IGNORE INTO removed_tags SELECT key, ?2 FROM memories WHERE id = ?1",
-      memoryId,
-      name,
-    );
+    if (await taggingMightAdd(tx, memoryId, name)) {
+      await tx.run(`INSERT OR IGNORE INTO removed_tags VALUES (${MEMORY_KEY}, ?2)`, memoryId, name);
+    }
     await unlinkTags(tx, memoryId, [name]);
   });
 }

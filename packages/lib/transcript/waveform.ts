@@ -6,7 +6,7 @@ function resampleLevels(levels: ArrayLike<number>, count: number): number[] {
     const from = Math.floor((place * levels.length) / count);
     const to = Math.max(Math.floor(((place + 1) * levels.length) / count), from + 1);
     let sum = 0;
-    for (let at = from; at < to; at++) sum += levels[at] ?? 0;
+    for (let at = from; at < to; at++) sum += levels[at] || 0;
     return sum / (to - from);
   });
   const loudest = Math.max(...means) || 1;
