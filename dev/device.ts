@@ -21,6 +21,6 @@ export async function openBrowserDevice(): Promise<Device> {
     media: createBrowserMedia(files),
     analyzer: createBrowserAnalyzer(),
     models: createBrowserModels(files),
-    archiver: createBrowserArchiver(files),
+    archiver: createBrowserArchiver(),
   };
 }

@@ -1,5 +1,4 @@
 import type { Archiver } from "@/packages/types/archiver";
-import type { FileStore } from "@/packages/types/storage";
 
 import { fileHandle, locate } from "../storage/opfs";
 import { createZipJsArchiver } from "./zip-js";
@@ -14,7 +13,7 @@ async function list(path: string): Promise<string[]> {
   return names;
 }
 
-export function createBrowserArchiver(_files: FileStore): Archiver {
+export function createBrowserArchiver(): Archiver {
   return createZipJsArchiver({
     list,
     open: async (path) => (await fileHandle(path)).getFile(),

@@ -1,5 +1,6 @@
 import { wrap, type Remote } from "comlink";
 
+import { clamp } from "@/packages/lib/clamp";
 import { Refusal } from "@/packages/lib/errors";
 import { FULL_SCALE, SAMPLE_RATE } from "@/packages/lib/transcript/frames";
 import { UNREADABLE_SOUND } from "@/packages/lib/transcript/transcriber";
@@ -18,7 +19,7 @@ async function resample(wav: ArrayBuffer): Promise<Int16Array> {
   const floats = sound.getChannelData(0);
   const samples = new Int16Array(floats.length);
   for (let at = 0; at < floats.length; at++) {
-    samples[at] = Math.max(-1, Math.min(floats[at], 1)) * (FULL_SCALE - 1);
+    samples[at] = clamp(floats[at], -1, 1) * (FULL_SCALE - 1);
   }
   return samples;
 }

@@ -1,6 +1,6 @@
 import type { palettes } from "@/theme.config";
 
-export { measures, palettes, typefaces } from "@/theme.config";
+export { measures, palettes } from "@/theme.config";
 
 export type Palette = typeof palettes.light;
 

@@ -5,7 +5,7 @@ export interface Entity {
   name: string;
 }
 
-export interface Analysis {
+interface Analysis {
   /** The most telling first, as are the entities. */
   tags: string[];
   entities: Entity[];

@@ -1,7 +1,7 @@
 /** Is told how much is done, from 0 to 1. */
 export type OnProgress = (progress: number) => void;
 
-export interface ZipEntry {
+interface ZipEntry {
   /** As the zip gives it, so not to be trusted. */
   name: string;
   /** Once unpacked. */

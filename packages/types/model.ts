@@ -64,7 +64,7 @@ export interface TranscriptSegment {
 }
 
 export type RecognitionSource = "ocr" | "speech" | "pdf";
-export type VersionKind = "original" | "polish" | "translation" | "edit";
+type VersionKind = "original" | "polish" | "translation" | "edit";
 
 export interface TextVersion {
   id: string;
@@ -82,7 +82,7 @@ export type TagOrigin = "auto" | "user";
 export type EntityKind = "person" | "place" | "organization" | "topic";
 
 export type JobKind = "transcribe" | "ocr" | "pdf" | "tag" | "polish" | "translate";
-export type JobState = "queued" | "running" | "done" | "failed";
+type JobState = "queued" | "running" | "done" | "failed";
 
 export interface Job {
   id: string;

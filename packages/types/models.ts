@@ -11,7 +11,7 @@ export interface CatalogEntry {
   unsupported?: string;
 }
 
-export type ModelState = "available" | "downloading" | "ready" | "failed";
+type ModelState = "available" | "downloading" | "ready" | "failed";
 
 export interface LocalModel extends CatalogEntry {
   state: ModelState;

@@ -1,4 +1,4 @@
-export interface AudioFormat {
+interface AudioFormat {
   extension: string;
   mimeType: string;
 }

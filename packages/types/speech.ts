@@ -24,7 +24,7 @@ export interface Heard {
 }
 
 /** "unavailable" also covers a language that the engine could serve only over the network. */
-export type SpeechReadiness = "ready" | "unavailable" | "denied";
+type SpeechReadiness = "ready" | "unavailable" | "denied";
 
 /** The parts of transcription that differ by platform. Samples are 16 kHz mono. */
 export interface Speech {

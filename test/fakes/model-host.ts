@@ -1,6 +1,6 @@
 import type { RequestListener, ServerResponse } from "node:http";
 
-export interface Exchange {
+interface Exchange {
   response: ServerResponse;
   /** Sends the right headers and the file up to the given offset, and leaves the response open. */
   sendUpTo(offset: number): void;

@@ -5,8 +5,9 @@ import type { FileStore } from "@/packages/types/storage";
 import { localMoment } from "../capture/new-memory";
 import type { Core } from "../core";
 import { changeSettings } from "../settings";
+import { suffixOf } from "../text/file-name";
 import { appendText, createDataFile } from "./data-file";
-import { DATA_FILE, extensionOf, type ArchivedMemory } from "./format";
+import { DATA_FILE, type ArchivedMemory } from "./format";
 import { claimMarkdownPath, toMarkdown } from "./markdown-file";
 import { readHeader, readMemories } from "./read-rows";
 import { isoStamp } from "./stamp";
@@ -32,7 +33,7 @@ async function copyFiles(files: FileStore, folder: string, memory: ArchivedMemor
   async function copy(path: string | null, into: string) {
     const sizeBytes = path === null ? null : await files.sizeOf(path);
     if (path === null || sizeBytes === null) return { file: null };
-    const file = `${into}/${id}${extensionOf(path)}`;
+    const file = `${into}/${id}${suffixOf(path)}`;
     await files.copyIn(await files.uriOf(path), `${folder}/${file}`);
     return { file, sizeBytes };
   }

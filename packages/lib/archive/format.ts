@@ -122,7 +122,3 @@ export const memorySchema = z
 
 export type ArchiveHeader = z.infer<typeof headerSchema>;
 export type ArchivedMemory = z.infer<typeof memorySchema>;
-
-export function extensionOf(path: string): string {
-  return /\.\w{1,16}$/.exec(path)?.[0] ?? "";
-}

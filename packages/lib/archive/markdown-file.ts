@@ -1,6 +1,6 @@
 import { headlineOf, TYPE_NAMES } from "../memories/cards";
 import { withTicks } from "../memories/checklist";
-import { previewOf } from "../memories/versions";
+import { previewOf } from "../memories/preview";
 import { safeFileName } from "../text/file-name";
 import { formatDuration, languageName } from "../text/format";
 import type { ArchivedMemory } from "./format";

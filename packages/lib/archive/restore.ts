@@ -8,8 +8,9 @@ import { breathe } from "../breathe";
 import type { Core } from "../core";
 import { isStorageFull, Refusal } from "../errors";
 import { discardFiles, reserveFiles } from "../memories/loose-files";
+import { suffixOf } from "../text/file-name";
 import { NOT_AN_EXPORT, readDataFile } from "./data-file";
-import { ARCHIVED_FILE, DATA_FILE, extensionOf, type ArchivedMemory } from "./format";
+import { ARCHIVED_FILE, DATA_FILE, type ArchivedMemory } from "./format";
 import { requireRoom } from "./storage";
 import { between, inWorkspace } from "./workspace";
 import { insertArchivedMemory, insertHeader, type StoredPaths } from "./write-rows";
@@ -86,7 +87,7 @@ async function addMissing(core: Core, root: string, memories: ArchivedMemory[]):
 
   const sources = new Map<string, string>();
   function pathFor(folder: string, name: string | null): string {
-    const path = `${folder}/${device.system.newId()}${extensionOf(name ?? "")}`;
+    const path = `${folder}/${device.system.newId()}${suffixOf(name ?? "")}`;
     if (name) sources.set(path, root + name);
     return path;
   }

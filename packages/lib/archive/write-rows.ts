@@ -1,8 +1,9 @@
 import { TOPICS, type Transaction } from "../db/database";
 import { insertMissing, type JsonRow } from "../insert-missing";
 import { refreshStatus } from "../jobs/queue";
-import { previewOf } from "../memories/versions";
+import { previewOf } from "../memories/preview";
 import { reindexMemory } from "../search/indexing";
+import { linkEntities } from "../tagging/entities";
 import type { ArchivedMemory, ArchiveHeader } from "./format";
 
 /** Where a restored memory's files lie in the file store. */
@@ -24,16 +25,7 @@ async function insertLinks(tx: Transaction, memoryKey: number, memory: ArchivedM
       JSON.stringify(tags),
     );
   }
-  if (entities.length > 0) {
-    const rows = entities.map((entity) => ({ id: tx.newId(), ...entity }));
-    await insertMissing(tx, "entities", rows);
-    await tx.run(
-      `INSERT OR IGNORE INTO memory_entities SELECT ?, entities.key FROM json_each(?)
-       CROSS JOIN entities ON tagName = value ->> 'tagName' AND kind = value ->> 'kind'`,
-      memoryKey,
-      JSON.stringify(entities),
-    );
-  }
+  await linkEntities(tx, memory.id, entities);
   const removed = removedTags.map((name) => ({ memoryKey, name }));
   await insertMissing(tx, "removed_tags", removed);
   if (position) await insertMissing(tx, "memory_positions", [{ memoryKey, ...position }]);

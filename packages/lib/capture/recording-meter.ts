@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { MicrophoneReading } from "@/packages/types/recorder";
 
+import { clamp } from "../clamp";
 import { encodeWaveform } from "../transcript/waveform";
 
 export const READ_EVERY_MS = 100;
@@ -32,7 +33,7 @@ interface Meter {
 function levelOf(decibels: number): number {
   const share = (decibels - QUIET_ROOM_DB) / (LOUD_VOICE_DB - QUIET_ROOM_DB);
   // Squared, since on a plain decibel scale all speech is about equally tall.
-  return Math.min(Math.max(share, 0), 1) ** 2;
+  return clamp(share, 0, 1) ** 2;
 }
 
 export function createMeter(): Meter {

@@ -4,6 +4,7 @@ import mime from "mime";
 import type { PickedFile } from "@/packages/types/media";
 import type { MemoryType } from "@/packages/types/model";
 
+import { suffixOf } from "../text/file-name";
 import { asLatin1, type ReadBytes } from "./bytes";
 import { readMovieHeader } from "./movie-header";
 
@@ -19,8 +20,9 @@ export interface FileKind {
   extension: string;
 }
 
+/** In lower case, without its dot. */
 export function extensionOf(name: string): string {
-  return /\.(\w{1,10})$/.exec(name.trim())?.[1].toLowerCase() ?? "";
+  return suffixOf(name.trim()).slice(1).toLowerCase();
 }
 
 function typeOf(mimeType: string): FileKind["type"] {

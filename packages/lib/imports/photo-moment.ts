@@ -5,12 +5,11 @@ import { DateTimeOriginal, OffsetTimeOriginal } from "exifreader/tags/exif";
 import type { LocalMoment } from "@/packages/types/model";
 import type { System } from "@/packages/types/system";
 
+import { DAY_MS, MINUTE_MS } from "../text/dates";
 import { viewOf, type ReadBytes } from "./bytes";
 
 // Cameras write EXIF before the picture.
 const EXIF_BYTES = 256 * 1024;
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 async function readExif(read: ReadBytes) {
   const reader = createReader({

@@ -1,3 +1,4 @@
+import { KANA_AND_HAN, THAI_AND_LAO, WIDE_FORMS } from "../text/scripts";
 import { plainLines } from "./plain-lines";
 
 // How many lines each way show how wide the column is.
@@ -5,7 +6,7 @@ const NEIGHBOURS = 3;
 // Narrower than this it is a list or a sign, whose line breaks are meant.
 const MIN_COLUMN = 28;
 
-const UNSPACED = /[\u0e00-\u0eff\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
+const UNSPACED = new RegExp(`[${THAI_AND_LAO}${KANA_AND_HAN}${WIDE_FORMS}]`);
 const DOUBLE_WIDTH = /[\u3000-\u9fff\uac00-\ud7af\uff00-\uff60]/g;
 const LIST_ITEM = /^(?:[-*+•●○◦▪■–—]\s|\(?(?:\d{1,3}|[a-z])[.)]\s)/;
 const SENTENCE_END = /[.!?:。！？؟]["'”’»)」]?$/;

@@ -1,6 +1,7 @@
 import type { SharedFile } from "@/packages/types/system";
 
 import { formatDate } from "../text/dates";
+import { suffixOf } from "../text/file-name";
 import { TYPE_NAMES } from "./cards";
 import { withTicks } from "./checklist";
 import type { MemoryDetail } from "./detail";
@@ -12,7 +13,6 @@ export function textToShare({ memory, shown, checklist }: MemoryDetail): string 
 export function fileToShare({ memory, asset }: MemoryDetail): SharedFile | null {
   if (!asset) return null;
   const stem = memory.title ?? `${TYPE_NAMES[memory.type]} ${formatDate(memory)}`;
-  const extension = /\.\w+$/.exec(asset.localPath)?.[0] ?? "";
-  const name = asset.originalName ?? stem + extension;
+  const name = asset.originalName ?? stem + suffixOf(asset.localPath);
   return { path: asset.localPath, name, mimeType: asset.mimeType };
 }

@@ -8,23 +8,11 @@ import { enqueueJob, refreshStatus } from "../jobs/queue";
 import { reindexMemory } from "../search/indexing";
 import { isAutoTaggingOn } from "../settings";
 import { syncHashtags } from "../tagging/hashtags";
-import { toPlainText } from "../text/markdown";
 import { syncChecklist } from "./checklist";
+import { previewOf } from "./preview";
 
 export type NewVersion = Pick<TextVersion, "memoryId" | "kind" | "language" | "text"> &
   Partial<Pick<TextVersion, "modelId">>;
-
-const PREVIEW_CHARS = 280;
-
-export function previewOf(text: string): string {
-  const start = text
-    .trimStart()
-    .slice(0, PREVIEW_CHARS * 2)
-    .replace(/[\ud800-\udbff]$/, "");
-  const lines = toPlainText(start).split("\n");
-  const opening = lines.map((line) => line.trim()).filter(Boolean);
-  return Array.from(opening.join("\n")).slice(0, PREVIEW_CHARS).join("");
-}
 
 export async function readShownVersion(sql: Sql, memoryId: string): Promise<TextVersion | null> {
   const row = await sql.first<TextVersion>(

@@ -1,3 +1,4 @@
+import { HANGUL, KANA_AND_HAN } from "../text/scripts";
 import { sentenceRanges } from "../text/sentences";
 import { countShared, traceWords, wordsOf } from "./words";
 
@@ -54,7 +55,8 @@ export function isFaithfulPolish(source: string[], polished: string[]): boolean 
 }
 
 // A Chinese, Japanese or Korean character says about as much as three letters.
-const bulkOf = (text: string) => text.replace(/[\u3040-\u9fff\uac00-\ud7af]/g, "...").length;
+const DENSE = new RegExp(`[${KANA_AND_HAN}${HANGUL}]`, "g");
+const bulkOf = (text: string) => text.replace(DENSE, "...").length;
 
 /** No words can be compared across languages, but a summary or an essay shows in its length. */
 export function isLikelyTranslation(source: string[], translated: string[]): boolean {

@@ -5,6 +5,7 @@ import { Refusal } from "../errors";
 import type { JobHandler } from "../jobs/handler";
 import { addVersion, type NewVersion } from "../memories/versions";
 import { requireActiveModel } from "../models/shelf";
+import { spaceAfter } from "../text/scripts";
 import { readAnswer } from "./answers";
 import { linesOf, sentencesFrom, takeChunk, withLines, type Chunk } from "./chunks";
 import { promptFor, type Rewrite } from "./prompts";
@@ -14,7 +15,6 @@ type Source = Pick<TextVersion, "text" | "language">;
 
 // On a printed page a long line that stops mid-sentence has only reached the margin.
 const MARGIN_BREAK = /\n(?<=.{30}[\p{L},;]\n)(?=\p{Ll})/gu;
-const ENDS_UNSPACED = /[\u3000-\u9fff\uff00-\uffef]$/;
 
 async function readSource(sql: Sql, job: Job): Promise<Source> {
   const source = await sql.first<Source & Pick<Memory, "type">>(
@@ -34,12 +34,11 @@ async function takeParts(tx: Transaction, job: Job): Promise<string> {
   );
   await tx.run("DELETE FROM rewritten_parts WHERE jobId = ?", job.id);
   // Chinese has no space between two sentences, where its English translation needs one.
-  const needsSpace = (at: number) =>
-    job.kind === "translate" &&
-    at > 0 &&
-    /^\S/.test(parts[at].text) &&
-    !ENDS_UNSPACED.test(parts[at - 1].text);
-  return parts.map(({ text }, at) => (needsSpace(at) ? ` ${text}` : text)).join("");
+  const gapBefore = (at: number) =>
+    job.kind === "translate" && at > 0 && /^\S/.test(parts[at].text)
+      ? spaceAfter(parts[at - 1].text)
+      : "";
+  return parts.map(({ text }, at) => gapBefore(at) + text).join("");
 }
 
 /** A result never takes the place of an edit that the owner made while waiting for it. */

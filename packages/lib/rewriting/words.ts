@@ -1,7 +1,7 @@
-/** Scripts that put no spaces between words: Thai, Lao, Burmese, Khmer, kana and Han. */
-const UNSPACED = "\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3040-\\u30ff\\u3400-\\u9fff";
+import { HANGUL, UNSPACED_SCRIPTS } from "../text/scripts";
+
 // Korean has spaces, but where they go is one of the things that a polish corrects.
-const BY_CHARACTER = `[${UNSPACED}\\uac00-\\ud7af]`;
+const BY_CHARACTER = `[${UNSPACED_SCRIPTS}${HANGUL}]`;
 const WORD = new RegExp(`${BY_CHARACTER}|(?:(?!${BY_CHARACTER})[\\p{L}\\p{N}])+`, "gu");
 
 /** A text's words without case, accents or apostrophes, which a polish is free to change. */

@@ -1,4 +1,4 @@
-import { wordSet } from "./word-set";
+import { wordSet } from "../text/word-set";
 
 const TIMES = `
   monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thur thurs fri sat

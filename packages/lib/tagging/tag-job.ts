@@ -1,8 +1,6 @@
-import type { Entity } from "@/packages/types/analyzer";
-
 import type { Sql, Transaction } from "../db/database";
-import { insertMissing } from "../insert-missing";
 import type { JobHandler } from "../jobs/handler";
+import { replaceEntities } from "./entities";
 import { readKnownNames } from "./known-names";
 import { sentimentOf } from "./rule";
 import { readSubject } from "./subject";
@@ -30,32 +28,6 @@ async function replaceAutoTags(tx: Transaction, memoryId: string, chosen: string
   await addTags(tx, memoryId, chosen.filter(missingFrom(current)), "auto");
 }
 
-/** Links that still hold are left alone, so their entities keep their places in the graph. */
-async function replaceEntities(tx: Transaction, memoryId: string, entities: Entity[]) {
-  const named = entities.map(({ kind, name }) => ({
-    id: tx.newId(),
-    kind,
-    name,
-    tagName: toTagName(name),
-  }));
-  await insertMissing(tx, "entities", named);
-  const rows = JSON.stringify(named);
-  const keys = `SELECT entities.key FROM json_each(?2)
-    CROSS JOIN entities ON tagName = value ->> 'tagName' AND kind = value ->> 'kind'`;
-  await tx.run(
-    `INSERT OR IGNORE INTO memory_entities SELECT ${MEMORY_KEY}, key FROM (${keys})`,
-    memoryId,
-    rows,
-  );
-  const dropped = await tx.first(
-    `DELETE FROM memory_entities WHERE memoryKey = ${MEMORY_KEY} AND entityKey NOT IN (${keys})
-     RETURNING entityKey`,
-    memoryId,
-    rows,
-  );
-  if (dropped) tx.erases();
-}
-
 export const tagJob: JobHandler = async ({ db, device, job: { memoryId } }) => {
   const subject = await readSubject(db, memoryId);
   if (!subject) return async () => {};
@@ -66,7 +38,8 @@ export const tagJob: JobHandler = async ({ db, device, job: { memoryId } }) => {
   });
 
   return async (tx) => {
-    await replaceEntities(tx, memoryId, entities);
+    const spelled = entities.map((entity) => ({ ...entity, tagName: toTagName(entity.name) }));
+    await replaceEntities(tx, memoryId, spelled);
     await replaceAutoTags(tx, memoryId, tags);
     await tx.run(
       "UPDATE memories SET sentiment = ?, sentimentScore = ? WHERE id = ?",

@@ -1,9 +1,12 @@
 import type { LocalMoment } from "@/packages/types/model";
 
-const DAY_MS = 86_400_000;
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
 
-// A wall time formatted as UTC reads as the owner's clock did, wherever the phone is now.
-const wallTime = (moment: LocalMoment) => moment.capturedAt + moment.utcOffsetMinutes * 60_000;
+/** Formatted as UTC, it reads as the owner's clock did, wherever the phone is now. */
+export function wallTime({ capturedAt, utcOffsetMinutes }: LocalMoment): number {
+  return capturedAt + utcOffsetMinutes * MINUTE_MS;
+}
 
 function formatter(options: Intl.DateTimeFormatOptions): (moment: LocalMoment) => string {
   let format: Intl.DateTimeFormat | undefined;

@@ -1,30 +1,32 @@
 import type { TextRange } from "@/packages/types/model";
 
+import { KANA_AND_HAN } from "./scripts";
+import { wordSet } from "./word-set";
+
 // A line break, or a run of stops with the quotes and brackets that close after it.
 const POSSIBLE_END = /[\n\r\u2028\u2029]|([.!?…؟۔։።。！？｡।॥]+)["'”’»)\]*_」』）】]*/g;
 // These scripts put no space after a sentence.
 const UNSPACED_STOP = /[。！？｡।॥]/;
-const UNSPACED_LETTER = /[\u3040-\u30ff\u3400-\u9fff]/;
+const UNSPACED_LETTER = new RegExp(`[${KANA_AND_HAN}]`);
 const SPACE = /\s/;
 
 // How far a decision looks each way, which keeps the work linear.
 const REACH = 24;
 
-const words = (list: string) => new Set(list.split(" "));
 /** Always followed by more of the same sentence. */
-const LEADING_ABBREVIATIONS = words(
+const LEADING_ABBREVIATIONS = wordSet(
   "mr mrs ms mx messrs dr prof rev hon capt col gen lt sgt gov sen mt vs cf viz approx incl " +
     "e.g i.e sra srta dra mme mlle z.b bzw",
 );
 /** Abbreviations only where a number follows; several are words too. */
-const BEFORE_NUMBERS = words(
+const BEFORE_NUMBERS = wordSet(
   "no nos nr p pp vol ch fig art sec ext tel apt ca est " +
     "jan feb mar apr jun jul aug sep sept oct nov dec mon tue tues wed thu thur thurs fri sat sun",
 );
 /** May stand within a sentence or end it, as initials may. */
-const LOOSE_ABBREVIATIONS = words("st jr sr ave rd blvd inc ltd co corp dept etc ph.d");
+const LOOSE_ABBREVIATIONS = wordSet("st jr sr ave rd blvd inc ltd co corp dept etc ph.d");
 const INITIALS = /^(?:\p{Lu}|(?:\p{L}\.)+\p{L})$/u;
-const USUAL_OPENERS = words(
+const USUAL_OPENERS = wordSet(
   "A An And After At But He Her His How I If In It My Now On Our She So That The Then There " +
     "These They This We What When Why You",
 );

@@ -1,14 +1,13 @@
 import type { Heard, Sentence } from "@/packages/types/speech";
 
+import { spaceAfter } from "../text/scripts";
+
 const PARAGRAPH_PAUSE_MS = 2000;
 const PARAGRAPH_CHARS = 600;
 
 export function isFinished({ text }: Sentence): boolean {
   return /[.!?…؟。！？।]["'”’»)」]*$/.test(text);
 }
-
-// Chinese and Japanese put no spaces between words or sentences.
-const spaceAfter = (text: string) => (/[\u3000-\u30ff\u3400-\u9fff！？，]$/.test(text) ? "" : " ");
 
 /** An engine that reports at each pause gives either what is new, or all that it has heard so far. */
 export function joinUtterances(utterances: Heard[]): Heard {

@@ -2,6 +2,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Sentence } from "@/packages/types/speech";
 
+import { clamp } from "../clamp";
+
 export const SKIP_MS = 15_000;
 const RATES = [1, 1.25, 1.5, 2, 0.75];
 // A player may tell its old place a few more times before a seek has landed.
@@ -58,7 +60,7 @@ export function createPlayback(knownDurationMs: number | null): Playback {
 
   function seek(ms: number): void {
     const { durationMs, jumps } = get();
-    const positionMs = Math.max(0, Math.min(ms, durationMs || Infinity));
+    const positionMs = clamp(ms, 0, durationMs || Infinity);
     staleReports = STALE_REPORTS;
     set({ positionMs, jumps: jumps + 1 });
     transport?.seek(positionMs);

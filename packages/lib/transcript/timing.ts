@@ -1,6 +1,7 @@
 import type { TextRange } from "@/packages/types/model";
 import type { Heard, HeardWord, Sentence, TimeSpan } from "@/packages/types/speech";
 
+import { clamp } from "../clamp";
 import { sentenceRanges } from "../text/sentences";
 import { totalLength, type SpeechWindow } from "./windows";
 
@@ -100,9 +101,9 @@ export function timeSentences(heard: Heard, window: SpeechWindow): Sentence[] {
   return ranges.map(({ start, end }, at) => {
     // Engines overshoot; every sentence still gets a millisecond of its own.
     const latestMs = window.endMs - (ranges.length - 1 - at);
-    const startMs = Math.min(Math.max(Math.round(starts[at]), reachedMs), latestMs - 1);
+    const startMs = clamp(Math.round(starts[at]), reachedMs, latestMs - 1);
     const endMs = Math.round(breaks.at(at)?.startMs ?? lastMs);
-    reachedMs = Math.min(Math.max(endMs, startMs + 1), latestMs);
+    reachedMs = clamp(endMs, startMs + 1, latestMs);
     const sentence = text.slice(start, end).trim().replace(/\s+/g, " ");
     return { startMs, endMs: reachedMs, text: sentence, confidence: heard.confidence };
   });

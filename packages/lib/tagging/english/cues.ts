@@ -1,4 +1,4 @@
-import { wordSet } from "../word-set";
+import { wordSet } from "../../text/word-set";
 
 /** Everyday nouns that the dictionary, drawn from older American print, lacks or reads otherwise. */
 export const EXTRA_NOUNS = wordSet(`
