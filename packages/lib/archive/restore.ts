@@ -101,6 +101,7 @@ async function addMissing(core: Core, root: string, memories: ArchivedMemory[]):
   try {
     for (const [path, source] of sources) await device.files.move(source, path);
     await db.write(async (tx) => {
+      core.gate.refuseIfErasing();
       for (const [at, memory] of missing.entries()) {
         await insertArchivedMemory(tx, memory, paths[at]);
       }
@@ -145,7 +146,6 @@ export function restoreNotebook(
 
     const restored: Restored = { added: 0, kept: 0 };
     async function add(memories: ArchivedMemory[]): Promise<void> {
-      core.gate.refuseIfErasing();
       const added = await addMissing(core, root, memories);
       restored.added += added;
       restored.kept += memories.length - added;

@@ -11,5 +11,5 @@ export function safeFileName(name: string): string {
   const extension = suffixOf(plain);
   // At four bytes a character this stays under the 255 that file systems allow.
   const stem = Array.from(plain.slice(0, plain.length - extension.length)).slice(0, MAX_STEM_CHARS);
-  return (stem.join("").trim() || "Untitled") + extension;
+  return (stem.join("").replace(/[\s.]+$/, "") || "Untitled") + extension;
 }

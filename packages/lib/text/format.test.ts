@@ -26,4 +26,5 @@ test.each([
   ["../a/b: c?.txt", "a b  c.txt"],
   ["..", "Untitled"],
   [`${"🐦".repeat(300)}.m4a`, `${"🐦".repeat(56)}.m4a`],
+  ["Met Anna in Porto..md", "Met Anna in Porto.md"],
 ])("the file name for %s", (name, safe) => expect(safeFileName(name)).toBe(safe));

@@ -3,14 +3,15 @@ import { BEST_SPEED, listContents, subscribe, unzip, zip } from "react-native-zi
 import type { Archiver, OnProgress } from "@/packages/types/archiver";
 import type { FileStore } from "@/packages/types/storage";
 
+import { plainUrisOf } from "../storage/plain-uri";
+
 async function watch(work: Promise<unknown>, onProgress: OnProgress): Promise<void> {
   const subscription = subscribe(({ progress }) => onProgress(progress));
   await work.finally(() => subscription.remove());
 }
 
 export function createPhoneArchiver(files: FileStore): Archiver {
-  // The library takes "file://" off an address but leaves its escapes in.
-  const locate = async (path: string) => decodeURIComponent(await files.uriOf(path));
+  const locate = plainUrisOf(files);
 
   return {
     pack: async (folder, zipPath, onProgress) =>

@@ -2,8 +2,8 @@ import { initLlama, type LlamaContext, type NativeCompletionResult } from "llama
 import { Platform } from "react-native";
 
 import { REWRITE_CHUNK_TOKENS } from "@/packages/constants/limits";
-import { takeTurns } from "@/packages/lib/turns";
 import { UnusableAnswer } from "@/packages/lib/rewriting/unusable-answer";
+import { takeTurns } from "@/packages/lib/turns";
 import type { LanguageModel, Prompt } from "@/packages/types/models";
 
 const CONTEXT_TOKENS = 4096;
