@@ -20,6 +20,8 @@ async function notebookOf(notes) {
   const notebook = await openTestNotebook();
   const reader = createTimelineReader(notebook);
   notebook.db.subscribe(reader.forget);
+  // The launch reads the clock too, which would move the first note off its instant.
+  await notebook.jobs.idle();
   const ids = [];
   for (const [iso, body] of notes) {
     const { capturedAt: now, utcOffsetMinutes } = at(iso);
