@@ -12,8 +12,10 @@ import { TagPanel } from "../tags/tag-panel";
 import { Button } from "../ui/button";
 import { Notice } from "../ui/notice";
 import { Column } from "../ui/page";
+import { FoldedTags } from "./folded-tags";
 import { JobNotice } from "./job-notice";
 import { NoteText } from "./note-text";
+import { WholeTitle } from "./whole-title";
 
 // Past this, the end of the text is too far away to keep the tags there.
 const LONG_TEXT_CHARS = 6000;
@@ -32,12 +34,13 @@ export function DetailBody({ detail, query, startMs }: Props): ReactNode {
 
   const header = (
     <Column className="gap-3 px-5 pb-3">
+      {memory.title !== null && <WholeTitle title={memory.title} query={query} />}
       {(memory.type === "photo" || memory.type === "file") && <AssetViewer detail={detail} />}
       {jobs.map((job) => (
         <JobNotice key={job.id} job={job} />
       ))}
       {memory.notice !== null && <Notice message={memory.notice} />}
-      {isLong && <TagPanel detail={detail} />}
+      {isLong && <FoldedTags detail={detail} />}
       <VersionSwitch detail={detail} />
     </Column>
   );

@@ -7,12 +7,12 @@ import { useNotebook } from "@/packages/hooks/use-notebook";
 import { tickItem } from "@/packages/lib/memories/checklist";
 import { findMarks } from "@/packages/lib/search/marks";
 import { isTicked, parseSpans, type Block, type SpanStyle } from "@/packages/lib/text/markdown";
-import type { ChecklistItem } from "@/packages/types/model";
 
 import { Icon } from "../ui/icon";
 import { Marked } from "../ui/marked";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
+import type { NoteRow } from "./note-rows";
 
 const SPAN_CLASSES: Record<SpanStyle, string> = {
   plain: "",
@@ -26,10 +26,7 @@ const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\u0590-\u08FF]/u;
 const INDENT_PER_SPACE = 10;
 const DEEPEST_INDENT = 80;
 
-interface Props {
-  block: Block;
-  /** The row that holds this line's tick. Without one, the box cannot be changed. */
-  item?: ChecklistItem;
+interface Props extends NoteRow {
   query: string;
 }
 
@@ -71,21 +68,22 @@ function alignmentOf({ text }: Block): string {
   return STARTS_RIGHT_TO_LEFT.test(text) ? "flex-1 text-right" : "flex-1";
 }
 
-export function NoteLine({ block, item, query }: Props): ReactNode {
+export function NoteLine({ block, item, spans, query }: Props): ReactNode {
   const { kind, marker, text } = block;
   if (kind === "paragraph" && text.trim() === "") return <View className="h-3" />;
 
-  const words = parseSpans(text).map((span, place) => (
+  const words = (spans ?? parseSpans(text)).map((span, place) => (
     <Span key={place} className={SPAN_CLASSES[span.style]}>
       <Marked text={span.text} marks={findMarks(span.text, query)} />
     </Span>
   ));
   const indent = (marker.length - marker.trimStart().length) * INDENT_PER_SPACE;
+  const indentedSide = STARTS_RIGHT_TO_LEFT.test(text) ? "marginEnd" : "marginStart";
 
   return (
     <View
       className={cx("gap-3", rowOf(block))}
-      style={{ marginStart: Math.min(indent, DEEPEST_INDENT) }}
+      style={{ [indentedSide]: Math.min(indent, DEEPEST_INDENT) }}
     >
       {kind === "quote" && <View className="w-1 bg-line" />}
       {(kind === "bullet" || kind === "numbered") && (

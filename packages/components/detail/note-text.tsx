@@ -1,15 +1,15 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useRef, type ReactElement, type ReactNode } from "react";
 
-import { pairWithItems, type NoteLine as Line } from "@/packages/lib/memories/checklist";
+import { pairWithItems } from "@/packages/lib/memories/checklist";
 import type { MemoryDetail } from "@/packages/lib/memories/detail";
 import { findMarks } from "@/packages/lib/search/marks";
 
 import { Column } from "../ui/page";
 import { NoteLine } from "./note-line";
+import { rowsOf, type NoteRow } from "./note-rows";
 
-// About a screenful: a match nearer the top than this is in view already.
-const CHARS_IN_VIEW = 500;
+const TALL_ROW_CHARS = 400;
 
 interface Props {
   detail: MemoryDetail;
@@ -18,32 +18,37 @@ interface Props {
   footer: ReactElement;
 }
 
+function showFirstMatch(list: FlashListRef<NoteRow>, rows: NoteRow[], query: string): void {
+  const index = rows.findIndex(({ block }) => findMarks(block.text, query).length > 0);
+  const row = index < 0 ? undefined : list.getLayout(index);
+  const { height } = list.getWindowSize();
+  if (!row || list.getFirstItemOffset() + row.y + row.height <= height) return;
+
+  // A row may be taller than the screen. Then a match that is far down the row goes far down the screen.
+  const { text } = rows[index].block;
+  const share = findMarks(text, query)[0].start / text.length;
+  void list.scrollToIndex({ index, viewPosition: text.length > TALL_ROW_CHARS ? share : 0.3 });
+}
+
 /** The shown version, a line to a row, so that a long text draws only what is in view. */
 export function NoteText({ detail, query = "", header, footer }: Props): ReactNode {
-  const list = useRef<FlashListRef<Line>>(null);
-  const lines = detail.shown ? pairWithItems(detail.shown, detail.checklist) : [];
-
-  function showFirstMatch(): void {
-    const index = query ? lines.findIndex(({ block }) => findMarks(block.text, query).length) : -1;
-    const above = lines.slice(0, Math.max(index, 0));
-    if (above.reduce((sum, { block }) => sum + block.text.length + 20, 0) < CHARS_IN_VIEW) return;
-    void list.current?.scrollToIndex({ index, viewPosition: 0.3 });
-  }
+  const list = useRef<FlashListRef<NoteRow>>(null);
+  const rows = detail.shown ? pairWithItems(detail.shown, detail.checklist).flatMap(rowsOf) : [];
 
   return (
     <FlashList
       ref={list}
       testID="note-text"
-      data={lines}
+      data={rows}
       getItemType={({ block }) => block.kind}
-      renderItem={({ item: line }) => (
+      renderItem={({ item: row }) => (
         <Column className="px-5">
-          <NoteLine {...line} query={query} />
+          <NoteLine {...row} query={query} />
         </Column>
       )}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      onLoad={showFirstMatch}
+      onLoad={() => query && list.current && showFirstMatch(list.current, rows, query)}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
     />
