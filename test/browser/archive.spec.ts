@@ -40,6 +40,7 @@ test("an export brings the notebook back after Delete all data", async ({ page }
   await openTab(page, "Settings");
   await restoreFrom(page, zip.subarray(0, -100));
   await expect(shown(page, /is damaged/)).toBeVisible();
+  await expectAccessible(page, "restore-failed");
   await restoreFrom(page, zip);
   await expect(shown(page, "Restored 2 memories.")).toBeVisible();
   await expect(page.getByTestId("storage-file")).toContainText("300 KB");

@@ -5,6 +5,7 @@ import { expect, test } from "./support/fixtures";
 import {
   doubleTap,
   drawnNode,
+  drawnNodes,
   kindChip,
   mapAtRest,
   nodeCard,
@@ -86,8 +87,8 @@ test("the camera follows a pinch, a pan, a double tap, the wheel, the buttons an
 }) => {
   await openGarden(page);
   const look = async () => {
-    const garden = await drawnNode(page, "garden");
-    return { garden, span: distance(garden, await drawnNode(page, "beans")) };
+    const [garden, beans] = await drawnNodes(page, ["garden", "beans"]);
+    return { garden, beans, span: distance(garden, beans) };
   };
   const fitted = await look();
 
@@ -114,7 +115,7 @@ test("the camera follows a pinch, a pan, a double tap, the wheel, the buttons an
   const distant = await look();
   expect(distant.span / fitted.span).toBeCloseTo(1 / 1.6, 1);
 
-  const beans = await drawnNode(page, "beans");
+  const { beans } = distant;
   await doubleTap(
     page,
     moved(beans, (distant.garden.x - beans.x) / 2, (distant.garden.y - beans.y) / 2),
@@ -150,7 +151,7 @@ test("graph: a tap 10 dp off a small node that slides 3 dp selects it; a dragged
   expect(distance(await drawnNode(page, "painting", "memory"), neighbour)).toBeGreaterThan(5);
 
   await button(page, "Fit to screen").click();
-  const places = async () => [await drawnNode(page, "shed"), await drawnNode(page, "beans")];
+  const places = () => drawnNodes(page, ["shed", "beans"]);
   const before = await places();
   await page.reload();
   await openGraph(page);

@@ -120,6 +120,7 @@ test("import: any other file is shared under its own name, and one over 2 GB is 
   await button(page, "Open in…").click();
   expect((await download).suggestedFilename()).toBe(name);
   expect((await storedFiles(page, "media")).map(String)).toEqual(["rope,4"]);
+  await expectAccessible(page, "file");
 });
 
 test("a slow copy shows that it is working", async ({ page }) => {
@@ -162,6 +163,11 @@ test("check 11: deleting a video removes its file and its words", async ({ page 
   await importFile(page, fixturePath("garden.webm"));
   await expect(page.getByTestId("sentence")).toContainText(["garden"], WITH_AN_ENGINE);
   expect(await countFiles()).toBe(2);
+  await expectAccessible(page, "video");
+  await button(page, "Share").click();
+  await expect(button(page.getByRole("dialog"), "Video")).toContainText("garden.webm");
+  await expectAccessible(page, "share-sheet");
+  await answerDialog(page, "Close");
 
   await button(page, "Back").click();
   const hits = await searchFor(page, "morning");

@@ -6,6 +6,7 @@ import { SPEECH_PATH } from "../fixtures/speech";
 import { expectAccessible } from "./support/access";
 import { expect, test } from "./support/fixtures";
 import { importFile } from "./support/imports";
+import { expectRows, rowTexts } from "./support/rows";
 import { exportedApp, serve } from "./support/server";
 import {
   answerDialog,
@@ -13,6 +14,7 @@ import {
   cards,
   killAndReopen,
   openTab,
+  sentences,
   shown,
   writeNote,
 } from "./support/steps";
@@ -58,9 +60,14 @@ test("check 5: Polish shows the enhanced version of a memo, and keeps the origin
   await installPracticeModel(page);
   await importFile(page, SPEECH_PATH);
   await expect(button(page, "Polish")).toBeEnabled({ timeout: 90_000 });
-  const sentences = page.getByTestId("sentence");
-  await expect(sentences).toContainText(["remember to bring", "September"]);
-  const original = await sentences.allTextContents();
+  await expectRows(sentences(page), [
+    "garden",
+    "remember to bring",
+    "kitchen",
+    "bread",
+    "September",
+  ]);
+  const original = await rowTexts(sentences(page));
 
   await button(page, "Polish").click();
   await expect(radio(page, "Enhanced")).toBeChecked();
@@ -69,7 +76,7 @@ test("check 5: Polish shows the enhanced version of a memo, and keeps the origin
   await expectAccessible(page, "detail-polished");
 
   await radio(page, "Original").click();
-  await expect(sentences).toHaveText(original);
+  await expect.poll(() => rowTexts(sentences(page))).toEqual(original);
 });
 
 test("check 6: with no connection, a note is translated into Spanish", async ({
@@ -83,6 +90,8 @@ test("check 6: with no connection, a note is translated into Spanish", async ({
 
   await cards(page).click();
   await button(page, "Translate").click();
+  await radio(page, "Spanish").waitFor();
+  await expectAccessible(page, "language-sheet");
   await pick(page, "Spanish");
   await expect(shown(page, "Spanish translation")).toBeVisible();
   await expect(shown(page, "Comprar pan el lunes.")).toBeVisible();

@@ -1,5 +1,6 @@
 import { expectAccessible } from "./support/access";
 import { expect, test } from "./support/fixtures";
+import { expectRows } from "./support/rows";
 import {
   answerDialog,
   button,
@@ -10,6 +11,17 @@ import {
   shown,
   writeNote,
 } from "./support/steps";
+
+/** Whether these words have reached any file that the app keeps. */
+const isOnDisk = (page, words) =>
+  page.evaluate(async (wanted) => {
+    async function holdsThem(handle) {
+      if (handle.kind === "file") return (await (await handle.getFile()).text()).includes(wanted);
+      for await (const child of handle.values()) if (await holdsThem(child)) return true;
+      return false;
+    }
+    return holdsThem(await navigator.storage.getDirectory());
+  }, words);
 
 test("check 1: a fresh install shows the empty state and asks nothing of the network", async ({
   page,
@@ -53,6 +65,28 @@ test("a checklist is typed, ticked and edited, and outlives a reload", async ({ 
   await expectAccessible(page, "timeline");
 });
 
+test("with the keyboard alone, a checklist is written, opened and ticked", async ({ page }) => {
+  async function tabTo(control, key = "Tab") {
+    await expect(control).toBeEnabled();
+    const hasFocus = () => control.evaluate((element) => element === document.activeElement);
+    for (let stops = 0; stops < 30 && !(await hasFocus()); stops++) await page.keyboard.press(key);
+    await expect(control).toBeFocused();
+  }
+  await tabTo(button(page, "Text"));
+  await page.keyboard.press("Enter");
+  await expect(noteField(page)).toBeFocused();
+  await page.keyboard.type("[ ] stamps");
+  await tabTo(button(page, "Save"), "Shift+Tab");
+  await page.keyboard.press("Enter");
+  await tabTo(cards(page));
+  await page.keyboard.press("Enter");
+
+  const stamps = page.getByRole("checkbox", { name: "stamps" });
+  await tabTo(stamps);
+  await page.keyboard.press("Space");
+  await expect(stamps).toBeChecked();
+});
+
 test("Cancel asks before it drops typed text", async ({ page }) => {
   await capture(page, "Text");
   await button(page, "Cancel").click();
@@ -72,10 +106,11 @@ test("Cancel asks before it drops typed text", async ({ page }) => {
 test("the editor comes back with its draft after a kill", async ({ page }) => {
   await capture(page, "Text");
   await noteField(page).fill("Seeds: dill");
-  await page.waitForTimeout(1500);
+  await expect(async () => expect(await isOnDisk(page, "Seeds: dill")).toBe(true)).toPass();
 
   const reopened = await killAndReopen(page);
   await expect(noteField(reopened)).toHaveValue("Seeds: dill");
+  await expectAccessible(reopened, "editor-restored");
   await button(reopened, "Save").click();
   await expect(cards(reopened)).toContainText(["Seeds: dill"]);
 });
@@ -93,10 +128,11 @@ test("the type chips filter the Timeline, and a deleted note leaves it", async (
   await writeNote(page, "<b>Post</b> the form");
   await page.getByRole("checkbox", { name: "Photos" }).click();
   await expect(shown(page, "Nothing here")).toBeVisible();
+  await expectAccessible(page, "timeline-nothing-here");
   await button(page, "Show everything").click();
-  await expect(cards(page)).toContainText(["<b>Post</b> the form", "Oil the hinge"]);
+  await expectRows(cards(page), ["<b>Post</b> the form", "Oil the hinge"]);
 
-  await cards(page).first().click();
+  await cards(page).filter({ hasText: "the form" }).click();
   await button(page, "Delete").click();
   await answerDialog(page, "Delete");
   await expect(cards(page)).toHaveCount(1);

@@ -4,11 +4,12 @@ import { SPEECH_PATH, SPEECH_SENTENCES } from "../fixtures/speech";
 import { expectAccessible } from "./support/access";
 import { expect, test } from "./support/fixtures";
 import { importFile } from "./support/imports";
+import { expectRows, rowTexts } from "./support/rows";
 import { searchFor } from "./support/search";
-import { button, cards, shown } from "./support/steps";
+import { button, cards, openTab, sentences, shown } from "./support/steps";
 
 const ENGINE = { timeout: 60_000 };
-const rows = (page) => page.getByTestId("sentence");
+const row = (page, hasText) => sentences(page).filter({ hasText });
 const slider = (page) => page.getByRole("slider", { name: "Position" });
 
 /** Notes where and how fast the browser's own player is each time it is told to play. */
@@ -30,15 +31,16 @@ test("imported speech becomes rows that seek, and a search hit plays its sentenc
 }) => {
   const lastPlay = await watchPlayer(page);
   await importFile(page, SPEECH_PATH);
-  await expect(rows(page)).toContainText(
+  await expectRows(
+    sentences(page),
     ["garden", "tickets", "kitchen", "breakfast", "mountains"],
     ENGINE,
   );
   await expect(page.getByRole("progressbar")).toBeHidden();
 
-  await rows(page).nth(1).click();
+  await row(page, "tickets").click();
   await expect.poll(lastPlay).toEqual({ seconds: expect.closeTo(4.3, 0), rate: 1 });
-  await expect(rows(page).nth(2)).toHaveAttribute("aria-current", "true");
+  await expect(row(page, "kitchen")).toHaveAttribute("aria-current", "true");
   await button(page, "Speed 1×").click();
   await expect.poll(lastPlay).toMatchObject({ rate: 1.25 });
   await button(page, "Pause").click();
@@ -48,7 +50,7 @@ test("imported speech becomes rows that seek, and a search hit plays its sentenc
   await expect(slider(page)).toHaveAttribute("aria-valuenow", "10");
   await slider(page).press("ArrowRight");
   await expect(slider(page)).toHaveAttribute("aria-valuenow", "15");
-  await expect(rows(page).nth(3)).toHaveAttribute("aria-current", "true");
+  await expect(row(page, "breakfast")).toHaveAttribute("aria-current", "true");
   await button(page, "Back 15 seconds").click();
   await expect(slider(page)).toHaveAttribute("aria-valuenow", "0");
   await button(page, "Forward 15 seconds").click();
@@ -60,17 +62,17 @@ test("imported speech becomes rows that seek, and a search hit plays its sentenc
   await page.setViewportSize({ width: 360, height: 520 });
   await (await searchFor(page, "mountains")).click();
   await expect.poll(lastPlay).toEqual({ seconds: expect.closeTo(16.3, 0), rate: 1 });
-  await expect(rows(page).getByTestId("match")).toHaveText("mountains");
-  await expect(rows(page).getByTestId("match")).toBeInViewport();
+  await expect(sentences(page).getByTestId("match")).toHaveText("mountains");
+  await expect(sentences(page).getByTestId("match")).toBeInViewport();
 
   await button(page, "Play").click();
   await expect.poll(lastPlay).toEqual({ seconds: 0, rate: 1 });
-  await expect(shown(rows(page), SPEECH_SENTENCES[0])).toBeInViewport();
+  await expect(shown(sentences(page), SPEECH_SENTENCES[0])).toBeInViewport();
 
   await page.getByTestId("transcript").hover();
   await page.mouse.wheel(0, 2000);
   await button(page, "Follow along").click();
-  await expect(rows(page).and(page.locator("[aria-current=true]"))).toBeInViewport();
+  await expect(sentences(page).and(page.locator("[aria-current=true]"))).toBeInViewport();
 });
 
 test("a damaged or empty file says so, and stops no other job", async ({ page }) => {
@@ -91,6 +93,29 @@ test("a damaged or empty file says so, and stops no other job", async ({ page })
   await expectAccessible(page, "damaged-audio");
 });
 
+test("with auto-transcribe off a memo waits to be asked, and its transcription can be cancelled", async ({
+  page,
+  context,
+}) => {
+  await openTab(page, "Settings");
+  const setting = page.getByRole("switch", { name: "Auto-transcribe" });
+  await setting.click();
+  await expect(setting).not.toBeChecked();
+  await openTab(page, "Timeline");
+  await importFile(page, SPEECH_PATH);
+  await expect(shown(page, /^Turn the speech into text/)).toBeVisible();
+  await expectAccessible(page, "not-transcribed");
+
+  // The engine never arrives, so the job stays running.
+  await context.route("**/*.onnx", () => {});
+  await button(page, "Transcribe").click();
+  await page.getByRole("radio", { name: "English" }).click();
+  await expect(shown(page, "Transcribing…")).toBeVisible();
+  await expectAccessible(page, "transcribing");
+  await button(page, "Cancel").click();
+  await expect(button(page, "Transcribe")).toBeVisible();
+});
+
 test.describe("on a French device", () => {
   test.use({ locale: "fr-FR" });
 
@@ -101,7 +126,8 @@ test.describe("on a French device", () => {
 
     await button(page, "Transcribe").click();
     await page.getByRole("radio", { name: "English" }).click();
-    await expect(rows(page).first()).toContainText(SPEECH_SENTENCES[0], ENGINE);
+    const firstRow = async () => (await rowTexts(sentences(page)))[0];
+    await expect.poll(firstRow, ENGINE).toContain(SPEECH_SENTENCES[0]);
     await expect(button(page, "Transcribe")).toBeHidden();
   });
 });

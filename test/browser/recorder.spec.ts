@@ -4,6 +4,7 @@ import { SPEECH_PATH } from "../fixtures/speech";
 import { expectAccessible } from "./support/access";
 import { chromiumOptions, PHONE } from "./support/chromium";
 import { expect, test } from "./support/fixtures";
+import { expectRows } from "./support/rows";
 import { searchFor } from "./support/search";
 import {
   answerDialog,
@@ -12,6 +13,7 @@ import {
   cards,
   killAndReopen,
   openTab,
+  sentences,
   shown,
 } from "./support/steps";
 
@@ -26,7 +28,6 @@ test.use({
 const WORD_OF_EACH_SENTENCE = ["garden", "passport", "kitchen", "breakfast", "mountains"];
 
 const clock = (page: Page) => page.getByRole("timer");
-const sentences = (page: Page) => page.getByTestId("sentence").filter({ visible: true });
 
 /** The first time under a minute that an element shows, in seconds. */
 const secondsIn = async (element: Locator) =>
@@ -80,12 +81,14 @@ test("check 3: 20 s of speech goes from queued to ready, and a row or a search h
   await expect(cards(page)).toHaveCount(2);
   const memo = cards(page).filter({ hasText: /· 0:[12]\d/ });
   await expect(shown(memo, "Queued")).toBeVisible();
+  await expectAccessible(page, "timeline-queued");
   loadEngine();
   await expect(shown(memo, "Ready")).toBeVisible({ timeout: 60_000 });
 
   await memo.click();
-  await expect(sentences(page)).toHaveText(WORD_OF_EACH_SENTENCE.map((word) => new RegExp(word)));
-  await expectToPlay(sentences(page).nth(1), sentences(page).nth(1));
+  await expectRows(sentences(page), WORD_OF_EACH_SENTENCE);
+  const second = sentences(page).filter({ hasText: WORD_OF_EACH_SENTENCE[1] });
+  await expectToPlay(second, second);
 
   await button(page, "Back").click();
   const hits = await searchFor(page, "kitchen");
@@ -162,14 +165,15 @@ test("recording: rotated, paused and left for another screen, it is one memo wit
   await expect(shown(page, "Paused")).toBeVisible();
   await page.setViewportSize(PHONE.viewport);
   const pausedAt = await secondsIn(clock(page));
+  // A shorter pause could hide in the rounding of the memo's length.
+  const longEnoughToShow = page.waitForTimeout(3000);
   await expectAccessible(page, "recorder-paused");
 
   await button(page, "Back").click();
   await openTab(page, "Settings");
   await expect(shown(page, "Paused")).toBeVisible();
   await expectAccessible(page, "recording-bar");
-  // Long enough that the pause would show in the memo's length.
-  await page.waitForTimeout(2000);
+  await longEnoughToShow;
   expect(await secondsIn(clock(page))).toBe(pausedAt);
   await button(page, "Resume recording").click();
   await button(page, "Open the recorder").click();

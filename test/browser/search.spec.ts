@@ -21,6 +21,7 @@ test("check 2: a note is found by the start of a word, with the Note label", asy
 
   await searchField(page).fill("plumb ".repeat(40));
   await expect(shown(page, /can hold 200 characters/)).toBeVisible();
+  await expectAccessible(page, "search-too-long");
   await button(page, "Clear").click();
   await expect(shown(page, "Find anything")).toBeVisible();
 });

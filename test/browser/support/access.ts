@@ -42,7 +42,10 @@ export async function expectAccessible(page: Page, screenName: string): Promise<
     controls
       .filter((control) => {
         const { width, height } = control.getBoundingClientRect();
-        return control.checkVisibility() && Math.round(Math.min(width, height)) < 44;
+        return (
+          control.checkVisibility({ visibilityProperty: true }) &&
+          Math.round(Math.min(width, height)) < 44
+        );
       })
       .map((control) => control.getAttribute("aria-label") ?? control.outerHTML),
   );

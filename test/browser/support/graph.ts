@@ -73,14 +73,24 @@ export async function doubleTap(page: Page, { x, y }: Point): Promise<void> {
   await Promise.all([...tap(), ...tap()]);
 }
 
-/** Where the canvas has really drawn a node: the patch of its colour that is nearest to its label. */
-export async function drawnNode(page: Page, text: string, kind: "tag" | "memory" = "tag") {
+type Kind = "tag" | "memory";
+
+/** Where the canvas has really drawn these nodes, from one picture of it. */
+export async function drawnNodes(page: Page, texts: string[], kind: Kind = "tag") {
   await mapAtRest(page);
-  await nodeLabel(page, text).waitFor();
+  for (const text of texts) await nodeLabel(page, text).waitFor();
   const picture = await page.screenshot({ style: "[data-testid=node-label] { opacity: 0 }" });
+  return Promise.all(texts.map((text) => findPatch(nodeLabel(page, text), picture, kind)));
+}
+
+export const drawnNode = async (page: Page, text: string, kind?: Kind) =>
+  (await drawnNodes(page, [text], kind))[0];
+
+/** The patch of a node's colour that is nearest to its label. */
+function findPatch(nodesLabel: Locator, picture: Buffer, kind: Kind) {
   const hex = kind === "tag" ? palettes.light.vivid : palettes.light.edge;
 
-  return nodeLabel(page, text).evaluate(
+  return nodesLabel.evaluate(
     async (label, [png, colour]) => {
       const bytes = Uint8Array.from(atob(png), (byte) => byte.charCodeAt(0));
       const image = await createImageBitmap(new Blob([bytes]));

@@ -10,6 +10,9 @@ export const shown = (within: Page | Locator, text: string | RegExp): Locator =>
 export const cards = (page: Page): Locator =>
   page.getByTestId("memory-card").filter({ visible: true });
 
+export const sentences = (page: Page): Locator =>
+  page.getByTestId("sentence").filter({ visible: true });
+
 export const noteField = (page: Page): Locator => page.getByRole("textbox", { name: "Note" });
 
 export const openTab = (page: Page, name: string): Promise<void> =>
