@@ -7,7 +7,7 @@ const BEYOND_ASCII = /[^\0-\x7f]/;
 const EACH_BEYOND_ASCII = /[^\0-\x7f]/g;
 
 // A character with the marks, half-width voicing signs and skin tone that belong to it.
-const CLUSTER = /[^\0-\x7f][\p{M}\uff9e\uff9f\u{1f3fb}-\u{1f3ff}]*/gu;
+const CLUSTER = /[^\0-\x7f][\p{M}\uff9e\uff9f\u{1f3fb}-\u{1f3ff}]{0,30}/gu;
 const PART_OF_A_CLUSTER = /[\p{M}\p{Cs}\uff9e\uff9f]/u;
 
 const JOINERS = /[´ʹʻ-ʿ\u058a\u05be\u05f3\u05f4\u200b\u200c\u2010\u2011‘’′]/g;
