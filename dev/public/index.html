@@ -17,6 +17,11 @@
       #root {
         display: flex;
       }
+      /* A hidden screen keeps its size, as on a phone. At no height a list would draw every row. */
+      #root [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
