@@ -71,7 +71,8 @@ export function Scrubber({ playback, waveform, draggedMs, onDrag }: Props): Reac
       <View
         accessible
         focusable
-        role="slider"
+        // iOS has no trait for role="slider", so VoiceOver could not move it.
+        accessibilityRole="adjustable"
         aria-label="Position"
         aria-valuemin={0}
         aria-valuemax={Math.floor(durationMs / 1000)}

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from "react";
 import {
+  AccessibilityInfo,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -39,9 +40,11 @@ export function AddTagDialog({ memoryId, onClose }: Props): ReactNode {
   });
 
   const add = (name: string) =>
-    addTag(notebook, memoryId, name).then(onClose, (refusal: unknown) =>
-      setInput({ typed, error: explain(refusal) }),
-    );
+    addTag(notebook, memoryId, name).then(onClose, (refusal: unknown) => {
+      setInput({ typed, error: explain(refusal) });
+      // On a phone, an alert's role alone is silent.
+      AccessibilityInfo.announceForAccessibility(explain(refusal));
+    });
 
   return (
     <Modal
