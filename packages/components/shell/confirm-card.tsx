@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { useState, type ReactNode, type Ref } from "react";
+import { ScrollView, View, type TextInput } from "react-native";
 
 import type { Confirmation, Dialog } from "@/packages/hooks/dialog";
 
@@ -9,10 +9,11 @@ import { Text } from "../ui/text";
 
 interface Props {
   confirmation: Confirmation;
+  field: Ref<TextInput>;
   onAnswer: Dialog["answer"];
 }
 
-export function ConfirmCard({ confirmation, onAnswer }: Props): ReactNode {
+export function ConfirmCard({ confirmation, field, onAnswer }: Props): ReactNode {
   const {
     title,
     message,
@@ -34,7 +35,7 @@ export function ConfirmCard({ confirmation, onAnswer }: Props): ReactNode {
       <Text tone="soft">{message}</Text>
       {typeToConfirm !== undefined && (
         <Field
-          autoFocus
+          ref={field}
           label={`Type ${typeToConfirm} to confirm`}
           autoCapitalize="characters"
           autoCorrect={false}

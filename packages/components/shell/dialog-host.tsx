@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Platform, Pressable } from "react-native";
+import { KeyboardAvoidingView, Modal, Platform, Pressable, type TextInput } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useDialog } from "@/packages/hooks/dialog";
 
@@ -9,6 +10,8 @@ import { ConfirmCard } from "./confirm-card";
 export function DialogHost(): ReactNode {
   const { dialog, isOpen } = useDialog();
   const sendAnswer = useRef<() => void>(undefined);
+  const field = useRef<TextInput>(null);
+  const { left, right } = useSafeAreaInsets();
   if (!dialog) return null;
   const { id, question, answer } = dialog;
 
@@ -27,14 +30,20 @@ export function DialogHost(): ReactNode {
       supportedOrientations={["portrait", "landscape"]}
       aria-label={question.title}
       visible={isOpen}
+      // Android raises no keyboard for a field that takes the focus before its dialog shows.
+      onShow={() => field.current?.focus()}
       onRequestClose={() => close(null)}
       onDismiss={() => sendAnswer.current?.()}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 items-center justify-center">
+      <KeyboardAvoidingView
+        behavior="padding"
+        className="flex-1 items-center justify-center"
+        style={{ paddingLeft: left, paddingRight: right }}
+      >
         {"options" in question ? (
           <ChoiceSheet choice={question} onAnswer={close} />
         ) : (
-          <ConfirmCard key={id} confirmation={question} onAnswer={close} />
+          <ConfirmCard key={id} confirmation={question} field={field} onAnswer={close} />
         )}
         <Pressable
           aria-hidden
