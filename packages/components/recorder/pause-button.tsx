@@ -5,25 +5,30 @@ import { useNotebook } from "@/packages/hooks/use-notebook";
 import type { ActivePhase } from "@/packages/lib/capture/recording";
 
 import { IconButton } from "../ui/icon-button";
-import { isBusy } from "./phases";
+import { isBusy, isHalted } from "./phases";
 
-const PAUSE = { label: "Pause", icon: "pause", variant: "outlined", tone: "ink" } as const;
-const RESUME = { label: "Resume", icon: "mic", variant: "tinted", tone: "accent" } as const;
-
-export const pauseAction = (phase: ActivePhase): typeof PAUSE | typeof RESUME =>
-  phase === "paused" || phase === "interrupted" ? RESUME : PAUSE;
+const PAUSE = {
+  label: "Pause recording",
+  icon: "pause",
+  variant: "outlined",
+  tone: "ink",
+} as const;
+const RESUME = {
+  label: "Resume recording",
+  icon: "mic",
+  variant: "tinted",
+  tone: "accent",
+} as const;
 
 export function PauseButton({ phase, size }: { phase: ActivePhase; size: 40 | 56 }): ReactNode {
   const { recording } = useNotebook();
-  const action = pauseAction(phase);
   return (
     <IconButton
-      {...action}
-      label={`${action.label} recording`}
+      {...(isHalted(phase) ? RESUME : PAUSE)}
       size={size}
       haptic="light"
       disabled={isBusy(phase)}
-      onPress={() => attempt(action === RESUME ? recording.resume() : recording.pause())}
+      onPress={() => attempt(isHalted(phase) ? recording.resume() : recording.pause())}
     />
   );
 }

@@ -11,3 +11,6 @@ export const PHASE_LABELS: Record<ActivePhase, string> = {
 export const isActive = (phase: RecordingPhase): phase is ActivePhase => phase in PHASE_LABELS;
 
 export const isBusy = (phase: ActivePhase): boolean => phase === "starting" || phase === "saving";
+
+export const isHalted = (phase: ActivePhase): boolean =>
+  phase === "paused" || phase === "interrupted";

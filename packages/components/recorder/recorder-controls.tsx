@@ -8,8 +8,8 @@ import type { ActivePhase } from "@/packages/lib/capture/recording";
 
 import { IconButton } from "../ui/icon-button";
 import { Text } from "../ui/text";
-import { pauseAction, PauseButton } from "./pause-button";
-import { isBusy } from "./phases";
+import { PauseButton } from "./pause-button";
+import { isBusy, isHalted } from "./phases";
 
 function Captioned({ caption, children }: { caption: string; children: ReactNode }): ReactNode {
   return (
@@ -60,7 +60,7 @@ export function RecorderControls({ phase }: { phase: ActivePhase }): ReactNode {
           onPress={recording.stop}
         />
       </Captioned>
-      <Captioned caption={pauseAction(phase).label}>
+      <Captioned caption={isHalted(phase) ? "Resume" : "Pause"}>
         <PauseButton phase={phase} size={56} />
       </Captioned>
     </View>
