@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
-import { useState, type ReactNode } from "react";
-import { Modal, View } from "react-native";
+import { useRef, useState, type ReactNode } from "react";
+import { Modal, View, type TextInput } from "react-native";
 
 import { MAX_QUERY_CHARS } from "@/packages/constants/limits";
 import type { Exploring } from "@/packages/hooks/use-exploring";
@@ -61,6 +61,7 @@ interface Props {
 /** The map as a list, for finding by name and for screen readers. A row flies to its node. */
 export function NodeList({ graph, exploring, listing, onClose }: Props): ReactNode {
   const { shown, selected, select } = exploring;
+  const field = useRef<TextInput>(null);
   const [typed, setTyped] = useState("");
   const [limit, setLimit] = useState(PAGE);
   const query = typed.trim();
@@ -76,7 +77,7 @@ export function NodeList({ graph, exploring, listing, onClose }: Props): ReactNo
   const rows = useSummaries(graph, Array.from(nodes.slice(0, limit)));
   const caption = matches
     ? formatCount(nodes.length, "match", "matches")
-    : formatCount(nodes.length, isOfLinks ? "link" : "node");
+    : formatCount(nodes.length, isOfLinks ? "link" : "item");
 
   function visit(id: NodeId | undefined): void {
     if (id === undefined) return;
@@ -117,16 +118,18 @@ export function NodeList({ graph, exploring, listing, onClose }: Props): ReactNo
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
+      // Android raises no keyboard for a field that takes the focus before its dialog shows.
+      onShow={() => listing === "found" && field.current?.focus()}
       onRequestClose={onClose}
     >
       <Page>
         <Column className="flex-row items-center gap-2 py-3 pl-[18px] pr-5">
           <IconButton label="Back" icon="arrow-back" onPress={onClose} />
           <Field
+            ref={field}
             icon="search"
             label="Find by name"
             className="flex-1"
-            autoFocus={listing === "found"}
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="go"
