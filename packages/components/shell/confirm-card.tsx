@@ -23,6 +23,7 @@ export function ConfirmCard({ confirmation, field, onAnswer }: Props): ReactNode
     typeToConfirm,
   } = confirmation;
   const [typed, setTyped] = useState("");
+  const canConfirm = typed.trim() === (typeToConfirm ?? "");
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -41,6 +42,7 @@ export function ConfirmCard({ confirmation, field, onAnswer }: Props): ReactNode
           autoCorrect={false}
           value={typed}
           onChangeText={setTyped}
+          onSubmitEditing={() => canConfirm && onAnswer(0)}
         />
       )}
       <View className="mt-2 flex-row gap-3">
@@ -55,7 +57,7 @@ export function ConfirmCard({ confirmation, field, onAnswer }: Props): ReactNode
           label={action}
           tone={tone}
           className="flex-1"
-          disabled={typed.trim() !== (typeToConfirm ?? "")}
+          disabled={!canConfirm}
           onPress={() => onAnswer(0)}
         />
       </View>
