@@ -28,6 +28,12 @@ interface Props {
 
 const TITLE = "Add a tag";
 
+/** Commas part tags. With no name at all, an empty one gets the usual refusal. */
+function namesIn(typed: string): string[] {
+  const names = typed.split(/[,،、，]/).filter((part) => part.trim());
+  return names.length > 0 ? names : [""];
+}
+
 /** Hangs from the top of the screen, where the keyboard covers neither the field nor its suggestions. */
 export function AddTagDialog({ memoryId, onClose }: Props): ReactNode {
   const notebook = useNotebook();
@@ -39,8 +45,12 @@ export function AddTagDialog({ memoryId, onClose }: Props): ReactNode {
     key: typed,
   });
 
-  const add = (name: string) =>
-    addTag(notebook, memoryId, name).then(onClose, (refusal: unknown) => {
+  async function addEach(names: string[]): Promise<void> {
+    for (const name of names) await addTag(notebook, memoryId, name);
+  }
+
+  const add = (names: string[]) =>
+    addEach(names).then(onClose, (refusal: unknown) => {
       setInput({ typed, error: explain(refusal) });
       // On a phone, an alert's role alone is silent.
       AccessibilityInfo.announceForAccessibility(explain(refusal));
@@ -81,9 +91,9 @@ export function AddTagDialog({ memoryId, onClose }: Props): ReactNode {
                 submitBehavior="submit"
                 value={typed}
                 onChangeText={(text) => setInput({ typed: text })}
-                onSubmitEditing={() => add(typed)}
+                onSubmitEditing={() => add(namesIn(typed))}
               />
-              <Button label="Add" haptic="light" onPress={() => add(typed)} />
+              <Button label="Add" haptic="light" onPress={() => add(namesIn(typed))} />
             </View>
             {error !== undefined && (
               <Text role="alert" variant="meta" tone="danger">
@@ -92,7 +102,7 @@ export function AddTagDialog({ memoryId, onClose }: Props): ReactNode {
             )}
             <View className="flex-row flex-wrap gap-x-2">
               {suggestions.map((name) => (
-                <Chip key={name} label={name} onPress={() => add(name)} />
+                <Chip key={name} label={name} onPress={() => add([name])} />
               ))}
             </View>
           </ScrollView>
