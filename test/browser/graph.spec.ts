@@ -214,19 +214,19 @@ test("filters, focus, find and the list choose what is shown, and nodes keep the
 test("a graph of over 300 nodes opens on its best linked names, and has labels only while 300 or fewer are in view", async ({
   page,
 }) => {
-  const rareTags = (prefix: string) =>
-    Array.from({ length: 160 }, (_, at) => `#${prefix}${at}`).join(" ");
-  await writeNote(page, `#東京 #שלום ${rareTags("k")}`, "one");
-  await writeNote(page, `#東京 #שלום ${rareTags("m")}`, "two");
+  for (const prefix of ["k", "m", "n", "p"]) {
+    const rareTags = Array.from({ length: 80 }, (_, at) => `#${prefix}${at}`);
+    await writeNote(page, `#東京 #שלום ${rareTags.join(" ")}`, prefix);
+  }
   await openGraph(page);
   await expect(kindChip(page, "Memories")).not.toBeChecked();
-  await expect(count(page)).toHaveText("2 of 324 shown");
+  await expect(count(page)).toHaveText("2 of 326 shown");
   await expect(nodeLabel(page, "東京")).toBeVisible();
   await expect(nodeLabel(page, "שלום")).toBeVisible();
 
   await button(page, "Lower the minimum links").tap();
   await button(page, "Fit to screen").tap();
-  await expect(count(page)).toHaveText("322 of 324 shown");
+  await expect(count(page)).toHaveText("322 of 326 shown");
   await expect(page.getByTestId("node-label")).toHaveCount(0);
   await button(page, "Zoom in").tap();
   await button(page, "Zoom in").tap();
