@@ -142,6 +142,7 @@ test.each([
     /damaged/,
   ],
   ["has a bad last memory", replacing('"endMs":', '"endMs":-'), /damaged/],
+  ["has a note with no original", replacing('"kind":"original"', '"kind":"edit"'), /damaged/],
   ["lacks its last line", replacing(/\n]}\n$/, ""), /damaged/],
   ["names a file outside itself", replacing(/"thumbnails[^"]+/, '"../archive.zip'), /damaged/],
   ["holds no notebook", (zip) => rezip(zip, ([name]) => [`${name}.txt`, ""]), /not a Wrenkeep/],

@@ -114,7 +114,7 @@ export const memorySchema = z
     const originals = versions.filter(({ kind }) => kind === "original").length;
     return (
       (type === "text") === (asset === null) &&
-      (recognition ? originals === 1 : originals <= 1) &&
+      (recognition || type === "text" ? originals === 1 : originals <= 1) &&
       versions.filter(({ isShown }) => isShown).length === Math.min(versions.length, 1) &&
       jobs.every(({ sourceVersion }) => sourceVersion === null || sourceVersion < versions.length)
     );
