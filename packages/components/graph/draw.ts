@@ -2,7 +2,8 @@ import { PaintStyle, PointMode, Skia, StrokeCap } from "@shopify/react-native-sk
 import type { SkCanvas, SkPaint, SkPicture } from "@shopify/react-native-skia";
 
 import type { Palette } from "@/packages/constants/theme";
-import { clamp, type Point } from "@/packages/lib/graph/camera";
+import { clamp } from "@/packages/lib/clamp";
+import { type Point } from "@/packages/lib/graph/camera";
 import type { NodeKind } from "@/packages/lib/graph/model";
 import type { Dot, Scene } from "@/packages/lib/graph/scene";
 

@@ -34,6 +34,11 @@ function factsOf({ type, durationMs, sizeBytes, itemCount, doneCount }: MemoryCa
   ].filter((fact) => fact !== false);
 }
 
+// Long tags give up their room first, and short ones none.
+function shrinkFor({ length }: string): string {
+  return length > 12 ? "shrink-[20]" : length > 5 ? "shrink" : "shrink-0";
+}
+
 /** A memory's card, on the Timeline and in Search. */
 export function MemoryPanel({ card, when, onPress, ...hit }: Props): ReactNode {
   const { headline, rest } = headlineOf(card);
@@ -72,11 +77,7 @@ export function MemoryPanel({ card, when, onPress, ...hit }: Props): ReactNode {
         {card.tags.length > 0 && (
           <View className="mt-1 flex-row gap-1">
             {card.tags.slice(0, TAGS_SHOWN).map((tag, place) => (
-              <Badge
-                key={place}
-                label={tag}
-                className={tag.length > 12 ? "shrink-[20]" : "shrink"}
-              />
+              <Badge key={place} label={tag} className={shrinkFor(tag)} />
             ))}
             {card.tags.length > TAGS_SHOWN && (
               <Badge tone="soft" label={`+${card.tags.length - TAGS_SHOWN}`} />

@@ -1,4 +1,5 @@
-import { centredOn, clamp, fitted, grown, revealing, type Box, type Camera } from "./camera";
+import { clamp } from "../clamp";
+import { centredOn, fitted, grown, revealing, type Box, type Camera } from "./camera";
 import { NODE_SPACING } from "./layout/types";
 import { neighboursOf } from "./links";
 import type { Subject } from "./scene";

@@ -1,3 +1,5 @@
+import { clamp } from "../clamp";
+
 export interface Point {
   x: number;
   y: number;
@@ -35,10 +37,6 @@ export function zoomed(camera: Camera, factor: number, about: Point, minScale: n
   const scale = Math.min(Math.max(camera.scale * factor, least), MAX_SCALE);
   const fixed = toMap(camera, about);
   return { x: about.x - fixed.x * scale, y: about.y - fixed.y * scale, scale };
-}
-
-export function clamp(value: number, least: number, most: number): number {
-  return Math.min(Math.max(value, least), most);
 }
 
 export function centreOf({ left, top, right, bottom }: Box): Point {

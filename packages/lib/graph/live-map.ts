@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { breathe } from "../breathe";
 import type { Core } from "../core";
 import { explain } from "../errors";
 import type { Point } from "./camera";
@@ -7,7 +8,6 @@ import { createLayout } from "./layout";
 import type { Layout } from "./layout/types";
 import { readGraph, type NodeId } from "./model";
 import { readPlacement, savePlacement, type GraphMap } from "./positions";
-import { pause } from "./slices";
 
 const MS_PER_FRAME = 8;
 // Until there is something to draw, there are no frames to keep smooth.
@@ -79,7 +79,7 @@ export function createLiveMap(core: Core, { nextFrame, onSaveFailed }: Surroundi
     const saved = await readPlacement(core, graph);
     const layout = createLayout(graph, saved);
     while (!layout.isDrawable() && !isOvertaken() && layout.advance(MS_PER_FIRST_SLICE)) {
-      await pause();
+      await breathe();
     }
     if (isOvertaken()) return void (isStale = true);
     const map = { graph, layout, saved };

@@ -1,7 +1,8 @@
 import { MAX_LABELLED_NODES } from "@/packages/constants/limits";
 
 import type { Backbone } from "./backbone";
-import { boxOnMap, clamp, grown, type Box, type Camera, type Point } from "./camera";
+import { clamp } from "../clamp";
+import { boxOnMap, grown, type Box, type Camera, type Point } from "./camera";
 import type { Shown } from "./filters";
 import { NODE_SPACING, type Placement } from "./layout/types";
 import { linkCount, neighboursOf } from "./links";

@@ -1,10 +1,7 @@
+import { breathe } from "../breathe";
+
 const SLICE_MS = 16;
 const STEPS_PER_LOOK_AT_CLOCK = 32;
-
-/** Lets touches and frames through. */
-export function pause(): Promise<void> {
-  return new Promise((resume) => setTimeout(resume, 0));
-}
 
 /** Calls `step` with 0 to `count - 1`. */
 export type SlicedLoop = (count: number, step: (index: number) => void) => Promise<void>;
@@ -25,7 +22,7 @@ export function createSlicedLoop(): SlicedLoop {
 
   return async (count, step) => {
     for (let next = runSlice(0, count, step); next < count; next = runSlice(next, count, step)) {
-      await pause();
+      await breathe();
       pauseAt = performance.now() + SLICE_MS;
     }
   };

@@ -106,7 +106,8 @@ export function startJobRunner(core: Core, handlers: Record<JobKind, JobHandler>
   function wake(): void {
     clearTimeout(recheck);
     mayHaveWork = true;
-    draining ??= drain();
+    // A tick late, so that screens which heard the same commit get their reads in first.
+    draining ??= Promise.resolve().then(drain);
   }
 
   async function stopIfDeleted({ id, control }: NonNullable<typeof current>): Promise<void> {

@@ -2,7 +2,7 @@ import type { RecognitionSource, TranscriptSegment } from "@/packages/types/mode
 
 import type { Sql } from "../db/database";
 import { toPlainText } from "../text/markdown";
-import { UNSPACED_SCRIPTS } from "./tokens";
+import { UNSPACED_SCRIPTS } from "../text/scripts";
 
 export type SearchField = "title" | "name" | "tag" | "body" | "ocr" | "transcript" | "pdf";
 

@@ -1,5 +1,6 @@
 import type { TextRange } from "@/packages/types/model";
 
+import { UNSPACED_SCRIPTS } from "../text/scripts";
 import { fold, JOINER } from "./fold";
 
 /** A term, with its place in the folded text. */
@@ -9,10 +10,6 @@ export interface Token extends TextRange {
 
 /** A term that no text folds to. It keeps a phrase from matching across the place where it stands. */
 export const GAP = "|";
-
-/** Thai, Lao, Myanmar, Khmer, kana and Chinese characters, as ranges of a character class. */
-export const UNSPACED_SCRIPTS =
-  "\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3005-\\u3007\\u3040-\\u30ff\\u3400-\\u9fff\\u{20000}-\\u{3ffff}";
 
 // Folding has taken Hangul apart, so a syllable that is still being typed is a prefix of the whole one.
 const JAMO = "\\u1100-\\u11ff";
