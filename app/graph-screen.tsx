@@ -6,8 +6,8 @@ import { FailedState, LoadingState } from "@/packages/components/ui/states";
 import { useLive } from "@/packages/hooks/use-live";
 import type { TabRoutes } from "@/packages/types/routes";
 
-// Skia and d3 load at the first visit, not at launch. Suspense would hold the result back for 300 ms.
-const loadGraph = () => import("@/packages/components/graph/graph-page");
+// Skia and d3 load after the launch, not during it. Suspense would hold the result back for 300 ms.
+export const loadGraph = () => import("@/packages/components/graph/graph-page");
 
 export function GraphScreen({ route }: BottomTabScreenProps<TabRoutes, "Graph">): ReactNode {
   const { value: loaded, error, reload } = useLive(loadGraph, { topics: [] });

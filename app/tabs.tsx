@@ -1,15 +1,17 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 
 import { RecordingBar } from "@/packages/components/recorder/recording-bar";
 import { TabBar } from "@/packages/components/shell/tab-bar";
 import { useIsWide } from "@/packages/hooks/use-is-wide";
 import type { TabRoutes } from "@/packages/types/routes";
 
-import { GraphScreen } from "./graph-screen";
+import { GraphScreen, loadGraph } from "./graph-screen";
 import { SearchScreen } from "./search-screen";
 import { SettingsScreen } from "./settings-screen";
 import { TimelineScreen } from "./timeline-screen";
+
+const SETTLED_IN_MS = 1500;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -22,6 +24,12 @@ const withRecordingBar = ({ children }: { children: ReactNode }) => (
 
 export function Tabs(): ReactNode {
   const isWide = useIsWide();
+  useEffect(() => {
+    // If this fails, the Graph tab tries again and says why.
+    const timer = setTimeout(() => loadGraph().catch(() => undefined), SETTLED_IN_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? "left" : "bottom" }}

@@ -18,7 +18,7 @@
         display: flex;
       }
       /* A hidden screen keeps its size, as on a phone. At no height a list would draw every row. */
-      #root [aria-hidden="true"][style*="display: none"] {
+      #root div[style*="display: none"]:is([aria-hidden="true"], :has(> [aria-hidden="true"])) {
         display: flex !important;
         visibility: hidden;
       }

@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useRef, type ReactElement, type ReactNode } from "react";
 
 import { pairWithItems } from "@/packages/lib/memories/checklist";
 import type { MemoryDetail } from "@/packages/lib/memories/detail";
 import { findMarks } from "@/packages/lib/search/marks";
 
+import { List, type ListHandle } from "../ui/list";
 import { Column } from "../ui/page";
 import { NoteLine } from "./note-line";
 import { rowsOf, type NoteRow } from "./note-rows";
@@ -18,7 +18,7 @@ interface Props {
   footer: ReactElement;
 }
 
-function showFirstMatch(list: FlashListRef<NoteRow>, rows: NoteRow[], query: string): void {
+function showFirstMatch(list: ListHandle<NoteRow>, rows: NoteRow[], query: string): void {
   const index = rows.findIndex(({ block }) => findMarks(block.text, query).length > 0);
   const row = index < 0 ? undefined : list.getLayout(index);
   const { height } = list.getWindowSize();
@@ -32,11 +32,11 @@ function showFirstMatch(list: FlashListRef<NoteRow>, rows: NoteRow[], query: str
 
 /** The shown version, a line to a row, so that a long text draws only what is in view. */
 export function NoteText({ detail, query = "", header, footer }: Props): ReactNode {
-  const list = useRef<FlashListRef<NoteRow>>(null);
+  const list = useRef<ListHandle<NoteRow>>(null);
   const rows = detail.shown ? pairWithItems(detail.shown, detail.checklist).flatMap(rowsOf) : [];
 
   return (
-    <FlashList
+    <List
       ref={list}
       testID="note-text"
       data={rows}
@@ -46,8 +46,6 @@ export function NoteText({ detail, query = "", header, footer }: Props): ReactNo
           <NoteLine {...row} query={query} />
         </Column>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       onLoad={() => query && list.current && showFirstMatch(list.current, rows, query)}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useRef, useState, type ReactNode } from "react";
 import { Modal, View, type TextInput } from "react-native";
 
@@ -14,6 +13,7 @@ import { formatCount } from "@/packages/lib/text/format";
 
 import { Field } from "../ui/field";
 import { IconButton } from "../ui/icon-button";
+import { List } from "../ui/list";
 import { Column, Page } from "../ui/page";
 import { EmptyState, FailedState, LoadingState } from "../ui/states";
 import { Text } from "../ui/text";
@@ -94,12 +94,10 @@ export function NodeList({ graph, exploring, listing, onClose }: Props): ReactNo
     }
     if (!rows.value) return <LoadingState />;
     return (
-      <FlashList
+      <List
         key={caption}
         data={rows.value}
         renderItem={({ item }) => <NodeRow node={item} onPress={() => visit(item.id)} />}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => limit < nodes.length && setLimit(limit + PAGE)}
         ListHeaderComponent={
           <Column className="px-5 pb-1 pt-2">

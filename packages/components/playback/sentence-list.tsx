@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
@@ -7,6 +6,7 @@ import { spokenAt, type Playback } from "@/packages/lib/transcript/playback";
 import type { Sentence } from "@/packages/types/speech";
 
 import { Button } from "../ui/button";
+import { List, type ListHandle } from "../ui/list";
 import { SentenceRow } from "./sentence-row";
 
 interface Props {
@@ -18,21 +18,19 @@ interface Props {
 }
 
 export function SentenceList({ sentences, query, playback, header, footer }: Props): ReactNode {
-  const list = useRef<FlashListRef<Sentence>>(null);
+  const list = useRef<ListHandle<Sentence>>(null);
   const { isAway, catchUp, onScroll } = useFollowSpeech(list, sentences, playback);
   // A search hit opens one row above its sentence, without drawing the rows on the way there.
   const [firstRow] = useState(() => spokenAt(sentences, playback.state.getState()) - 1);
 
   return (
     <View className="flex-1">
-      <FlashList
+      <List
         ref={list}
         testID="transcript"
         data={sentences}
         initialScrollIndex={firstRow > 0 ? firstRow : undefined}
         renderItem={({ index }) => <SentenceRow {...{ sentences, index, query, playback }} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         onLoad={() => catchUp({ animated: false })}
         onScroll={onScroll}
         ListHeaderComponent={header}

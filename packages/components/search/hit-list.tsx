@@ -1,5 +1,4 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactNode } from "react";
 import { Keyboard } from "react-native";
 
@@ -8,17 +7,18 @@ import type { SearchResults } from "@/packages/hooks/use-search";
 import type { SearchHit } from "@/packages/lib/search/search";
 import { formatCount } from "@/packages/lib/text/format";
 
+import { List, type ListHandle } from "../ui/list";
 import { Column } from "../ui/page";
 import { Text } from "../ui/text";
 import { HitCard } from "./hit-card";
 
 export function HitList({ query, hits }: SearchResults): ReactNode {
-  const list = useRef<FlashListRef<SearchHit>>(null);
+  const list = useRef<ListHandle<SearchHit>>(null);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   return (
-    <FlashList
+    <List
       ref={list}
       data={hits}
       keyExtractor={({ card }) => card.id}
@@ -35,8 +35,6 @@ export function HitList({ query, hits }: SearchResults): ReactNode {
           </Text>
         </Column>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
     />
   );

@@ -1,5 +1,4 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { AppState } from "react-native";
 
@@ -12,6 +11,7 @@ import { dayNumber, formatDayHeading, formatTime } from "@/packages/lib/text/dat
 import type { LocalMoment } from "@/packages/types/model";
 
 import { MemoryPanel } from "../memory/memory-panel";
+import { List, type ListHandle } from "../ui/list";
 import { Column } from "../ui/page";
 import { Text } from "../ui/text";
 
@@ -58,7 +58,7 @@ interface Props {
 }
 
 export function TimelineList({ timeline: { cards, filter }, onEndReached }: Props): ReactNode {
-  const list = useRef<FlashListRef<MemoryCard>>(null);
+  const list = useRef<ListHandle<MemoryCard>>(null);
   const today = useToday();
   useScrollToTop(list);
 
@@ -74,14 +74,13 @@ export function TimelineList({ timeline: { cards, filter }, onEndReached }: Prop
     index === 0 || dayNumber(cards[index - 1]) !== dayNumber(cards[index]);
 
   return (
-    <FlashList
+    <List
       ref={list}
       data={cards}
       keyExtractor={(card) => card.id}
       renderItem={({ item, index }) => (
         <Entry card={item} heading={startsDay(index) ? formatDayHeading(item, today) : null} />
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       ListFooterComponent={<Column className="h-20" />}

@@ -3,12 +3,16 @@ import type { Sentence } from "@/packages/types/speech";
 import type { Sql, Transaction } from "../db/database";
 import { indexSentences, reindexMemory } from "../search/indexing";
 
-export function readSentences(sql: Sql, memoryId: string): Promise<Sentence[]> {
-  return sql.all(
-    `SELECT startMs, endMs, text, confidence FROM transcript_segments
-     WHERE memoryId = ? ORDER BY position`,
+/** As one JSON value, which crosses from SQLite far faster than thousands of rows. */
+export async function readSentences(sql: Sql, memoryId: string): Promise<Sentence[]> {
+  const [{ sentences }] = await sql.all<{ sentences: string }>(
+    `SELECT json_group_array(
+       json_object('startMs', startMs, 'endMs', endMs, 'text', text, 'confidence', confidence)
+       ORDER BY position) AS sentences
+     FROM transcript_segments WHERE memoryId = ?`,
     memoryId,
   );
+  return JSON.parse(sentences);
 }
 
 /** Drops the sentences of a transcription that was never finished. */
