@@ -15,6 +15,7 @@ import { addTag } from "@/packages/lib/tagging/tags";
 import { openTestNotebook, relaunch } from "./fakes/device";
 import { installModel } from "./fakes/models";
 import { soundFile } from "./fakes/speech";
+import { dropAllFiles } from "./fakes/sqlite";
 import { bytesOnDisk } from "./support/database-bytes";
 import { injectFault } from "./support/faults";
 import { findNotebookFaults } from "./support/notebook-faults";
@@ -138,7 +139,7 @@ test(
   `a kill or a full disk at any write loses nothing acknowledged, in ${SEQUENCES} sequences`,
   { timeout: 60_000 + SEQUENCES * 1000 },
   async () => {
-    const seen = { launches: 0, faults: 0, kept: 0, deleted: 0, unknown: 0 };
+    const seen = { sequences: 0, launches: 0, faults: 0, kept: 0, deleted: 0, unknown: 0 };
     const property = fc.asyncProperty(launches, async (sequence) => {
       let notebook = await openTestNotebook();
       await installModel(notebook);
@@ -186,7 +187,7 @@ test(
         }
       }
       await notebook.close();
-      notebook.device.sql.freeFile();
+      if (++seen.sequences % 200 === 0) dropAllFiles();
     });
 
     await fc.assert(property, { numRuns: SEQUENCES });

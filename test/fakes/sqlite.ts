@@ -4,11 +4,14 @@ import { wrapWasmDatabase } from "@/dev/storage/wasm-query";
 
 let loading: ReturnType<typeof loadSqlite> | undefined;
 
-/** Real SQLite, on a file that lives in the wasm module's memory until the process ends. */
+/** Real SQLite, on a file that lives in the wasm module's memory until `dropAllFiles`. */
 export async function openSqlite(fileName: string) {
   const sqlite = await (loading ??= loadSqlite());
   const handle = new sqlite.oo1.DB(`/${fileName}`, "c");
-  const freeFile = () =>
-    sqlite.capi.sqlite3_js_posix_create_file(`/${fileName}`, new Uint8Array(1));
-  return { ...wrapWasmDatabase(handle), sqlite, handle, freeFile };
+  return { ...wrapWasmDatabase(handle), sqlite, handle };
+}
+
+/** Starts a new wasm module, since one runs out of memory and file handles in a very long test. */
+export function dropAllFiles(): void {
+  loading = undefined;
 }
