@@ -78,7 +78,7 @@ export function Explorer({ live, map: { graph, layout }, request }: Props): Reac
             <EmptyState
               icon="filter-alt"
               heading="Nothing shown"
-              hint="No node fits these filters."
+              hint="Nothing on the map fits these filters."
             >
               <Button pill label="Reset filters" onPress={exploring.reset} />
             </EmptyState>

@@ -85,7 +85,7 @@ export function MapCanvas({ live, rig, selectedId, onSelect }: Props): ReactNode
         accessible
         role="img"
         aria-label="Map of your memories"
-        accessibilityHint="Show as a list has the same nodes and links."
+        accessibilityHint="Show as a list has the same items and links."
         aria-busy={isSettling}
         collapsable={false}
         className="absolute inset-0"

@@ -112,7 +112,7 @@ export function NodeList({ graph, exploring, listing, onClose }: Props): ReactNo
 
   return (
     <Modal
-      aria-label="Nodes"
+      aria-label="The map as a list"
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
