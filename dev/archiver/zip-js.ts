@@ -5,7 +5,7 @@ export interface StreamedFiles {
   /** The files at any depth, by their paths within the folder. */
   list(folder: string): Promise<string[]>;
   open(path: string): Promise<Blob>;
-  create(path: string): Promise<WritableStream>;
+  create(path: string): Promise<WritableStream<Uint8Array<ArrayBuffer>>>;
 }
 
 const loadZipJs = () => import("@zip.js/zip.js/lib/zip-core-custom.js");
@@ -23,10 +23,11 @@ export function createZipJsArchiver(files: StreamedFiles): Archiver {
     async pack(folder, zipPath, onProgress) {
       const { BlobReader, ZipWriter } = await loadZipJs();
       const names = await files.list(folder);
+      const opened = await Promise.all(names.map((name) => files.open(`${folder}/${name}`)));
       const writer = new ZipWriter(await files.create(zipPath), OPTIONS);
       for (const [done, name] of names.entries()) {
         onProgress(done / names.length);
-        await writer.add(name, new BlobReader(await files.open(`${folder}/${name}`)));
+        await writer.add(name, new BlobReader(opened[done]));
       }
       await writer.close();
     },

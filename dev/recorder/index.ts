@@ -20,8 +20,17 @@ function nullIfDenied(error: DOMException): null {
   throw new Refusal(REFUSALS[error.name] ?? error.message);
 }
 
+function startRepackager(): Recorder["repackage"] {
+  const worker = new Worker(new URL("./repackage-worker", window.location.href));
+  const failure = new Promise((resolve) => (worker.onerror = resolve));
+  const repackage = wrap<Recorder["repackage"]>(worker);
+  return (from, to) =>
+    Promise.race([repackage(from, to), failure.then((cause) => Promise.reject(cause))]);
+}
+
 /** expo-audio's web recorder holds all audio in memory until Stop, so a closed tab would lose it. */
 export function createBrowserRecorder(files: FileStore): Recorder {
+  let repackage: Recorder["repackage"] | undefined;
   return {
     folder: FOLDERS.recordings,
     raw: WEBM,
@@ -29,16 +38,12 @@ export function createBrowserRecorder(files: FileStore): Recorder {
     isAllowed: async () =>
       (await navigator.permissions.query({ name: "microphone" })).state === "granted",
     async prepare(request) {
+      // Started now, so that Stop does not wait for it.
+      repackage ??= startRepackager();
       const asked = navigator.mediaDevices.getUserMedia({ audio: UNPROCESSED });
       const microphone = await asked.catch(nullIfDenied);
       return microphone && openTake(files, microphone, request);
     },
-    repackage(from, to) {
-      const worker = new Worker(new URL("./repackage-worker", window.location.href));
-      return new Promise<number>((resolve, reject) => {
-        worker.onerror = reject;
-        wrap<Recorder["repackage"]>(worker)(from, to).then(resolve, reject);
-      }).finally(() => worker.terminate());
-    },
+    repackage: (from, to) => (repackage ??= startRepackager())(from, to),
   };
 }

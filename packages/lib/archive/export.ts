@@ -52,6 +52,8 @@ async function layOut(core: Core, folder: string, exportedAt: number, onProgress
   const header = await readHeader(db, exportedAt);
   const dataFile = await createDataFile(files, `${folder}/${DATA_FILE}`, header);
   const markdownPaths = new Set<string>();
+  const writeMarkdown = (memory: ArchivedMemory) =>
+    appendText(files, `${folder}/${claimMarkdownPath(memory, markdownPaths)}`, toMarkdown(memory));
   const exported: Exported = { memories: 0, missingFiles: 0 };
 
   let rows = await readMemories(db, 0, MEMORIES_PER_READ);
@@ -65,10 +67,9 @@ async function layOut(core: Core, folder: string, exportedAt: number, onProgress
         if (isDeleted) continue;
         exported.missingFiles++;
       }
-      const markdownPath = claimMarkdownPath(memory, markdownPaths);
-      await appendText(files, `${folder}/${markdownPath}`, toMarkdown(memory));
       memories.push(memory);
     }
+    await Promise.all(memories.map(writeMarkdown));
     await dataFile.add(memories);
     exported.memories += memories.length;
     onProgress(Math.min(exported.memories / total, 1));
