@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from "react";
-import { Modal, View, type TextInput } from "react-native";
+import { View, type TextInput } from "react-native";
 
 import { MAX_QUERY_CHARS } from "@/packages/constants/limits";
 import type { Exploring } from "@/packages/hooks/use-exploring";
@@ -14,6 +14,7 @@ import { formatCount } from "@/packages/lib/text/format";
 import { Field } from "../ui/field";
 import { IconButton } from "../ui/icon-button";
 import { List } from "../ui/list";
+import { Overlay } from "../ui/overlay";
 import { Column, Page } from "../ui/page";
 import { EmptyState, FailedState, LoadingState } from "../ui/states";
 import { Text } from "../ui/text";
@@ -111,11 +112,8 @@ export function NodeList({ graph, exploring, listing, onClose }: Props): ReactNo
   }
 
   return (
-    <Modal
+    <Overlay
       aria-label="The map as a list"
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
       // Android raises no keyboard for a field that takes the focus before its dialog shows.
       onShow={() => listing === "found" && field.current?.focus()}
       onRequestClose={onClose}
@@ -139,6 +137,6 @@ export function NodeList({ graph, exploring, listing, onClose }: Props): ReactNo
         </Column>
         {content()}
       </Page>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { Modal, View } from "react-native";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { IconButton } from "../ui/icon-button";
+import { Overlay } from "../ui/overlay";
 import { Page } from "../ui/page";
 import { Text } from "../ui/text";
 
@@ -16,13 +17,7 @@ interface Props {
 
 export function FullScreen({ title, onClose, controls, children }: Props): ReactNode {
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay aria-label={title} onRequestClose={onClose}>
       <Page>
         <View className="flex-row items-center gap-3 border-b border-line px-[18px] py-3">
           <IconButton label="Close" icon="close" onPress={onClose} />
@@ -36,6 +31,6 @@ export function FullScreen({ title, onClose, controls, children }: Props): React
           <GestureHandlerRootView>{children}</GestureHandlerRootView>
         </View>
       </Page>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,9 +1,10 @@
 import { useRef, type ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Platform, Pressable, type TextInput } from "react-native";
+import { KeyboardAvoidingView, Platform, type TextInput } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useDialog } from "@/packages/hooks/dialog";
 
+import { Backdrop, Overlay } from "../ui/overlay";
 import { ChoiceSheet } from "./choice-sheet";
 import { ConfirmCard } from "./confirm-card";
 
@@ -23,11 +24,8 @@ export function DialogHost(): ReactNode {
   }
 
   return (
-    <Modal
+    <Overlay
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
       aria-label={question.title}
       visible={isOpen}
       // Android raises no keyboard for a field that takes the focus before its dialog shows.
@@ -45,13 +43,8 @@ export function DialogHost(): ReactNode {
         ) : (
           <ConfirmCard key={id} confirmation={question} field={field} onAnswer={close} />
         )}
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          className="absolute inset-0 bg-black/50"
-          onPress={() => close(null)}
-        />
+        <Backdrop onPress={() => close(null)} />
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }

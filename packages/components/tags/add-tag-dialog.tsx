@@ -2,8 +2,6 @@ import { useRef, useState, type ReactNode } from "react";
 import {
   AccessibilityInfo,
   KeyboardAvoidingView,
-  Modal,
-  Pressable,
   ScrollView,
   View,
   type TextInput,
@@ -19,6 +17,7 @@ import { Button } from "../ui/button";
 import { Chip } from "../ui/chip";
 import { Field } from "../ui/field";
 import { IconButton } from "../ui/icon-button";
+import { Backdrop, Overlay } from "../ui/overlay";
 import { Text } from "../ui/text";
 
 interface Props {
@@ -57,11 +56,8 @@ export function AddTagDialog({ memoryId, onClose }: Props): ReactNode {
     });
 
   return (
-    <Modal
+    <Overlay
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
       aria-label={TITLE}
       // Android raises no keyboard for a field that takes the focus before its dialog shows.
       onShow={() => field.current?.focus()}
@@ -107,14 +103,8 @@ export function AddTagDialog({ memoryId, onClose }: Props): ReactNode {
             </View>
           </ScrollView>
         </View>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          className="absolute inset-0 bg-black/50"
-          disabled={typed !== ""}
-          onPress={onClose}
-        />
+        <Backdrop disabled={typed !== ""} onPress={onClose} />
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }

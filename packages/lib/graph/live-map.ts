@@ -13,7 +13,7 @@ const MS_PER_FRAME = 8;
 // Until there is something to draw, there are no frames to keep smooth.
 const MS_PER_FIRST_SLICE = 24;
 
-export interface MapState {
+interface MapState {
   map?: GraphMap;
   pins: Set<NodeId>;
   /** True until the nodes have stopped and their places are saved. */

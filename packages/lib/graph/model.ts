@@ -13,7 +13,7 @@ export type NodeKind = (typeof NODE_KINDS)[number];
 export type NodeId = number | string;
 
 /** A tag, an entity, or the two as one. */
-export interface GraphName {
+interface GraphName {
   /** As a tag spells it. */
   name: string;
   /** With its capitals, where it is an entity. */
