@@ -74,6 +74,8 @@ export interface TextVersion {
   language: string;
   text: string;
   modelId: string | null;
+  /** For a reworded checklist: each item in the owner's words, a line each. Ticks go by these. */
+  sourceItems: string | null;
   createdAt: Instant;
   isShown: boolean;
 }

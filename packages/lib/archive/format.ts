@@ -54,6 +54,7 @@ const version = z.object({
   kind: z.enum(["original", "polish", "translation", "edit"]),
   language: text,
   modelId: text.nullable(),
+  sourceItems: text.nullable(),
   createdAt: instant,
   isShown: z.boolean(),
   text,

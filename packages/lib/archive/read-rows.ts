@@ -22,7 +22,7 @@ const POSITION = `${named("x, y, settledLinks")}, ${flag("isPinned")}`;
 const ASSET = `'file', localPath, 'thumbnail', thumbnailPath,
   ${named("originalName, mimeType, sizeBytes, durationMs, width, height")},
   'waveform', json(waveform)`;
-const VERSION = `${named("kind, language, modelId, createdAt")}, ${flag("isShown")}, 'text', text`;
+const VERSION = `${named("kind, language, modelId, sourceItems, createdAt")}, ${flag("isShown")}, 'text', text`;
 const TAG = `${named("name, origin")}, ${flag("isFromHashtag")}`;
 // A job with no checkpoint starts over, so its progress is not kept.
 const JOB = `${named("kind, createdAt, language, effort, checkpoint, error")},

@@ -39,7 +39,7 @@ export async function syncChecklist(
     );
   const take = takerByText([
     ...wordingsIn(editedFrom),
-    ...wordingsIn({ kind: "edit", text: previousBody }),
+    ...wordingsIn({ text: previousBody, sourceItems: null }),
   ]);
   const unclaimed = new Set(checklist.map(({ id }) => id));
 
@@ -78,20 +78,27 @@ export interface NoteLine {
   item?: ChecklistItem;
 }
 
-type VersionText = Pick<TextVersion, "kind" | "text">;
+type VersionText = Pick<TextVersion, "text" | "sourceItems">;
+
+const itemsIn = (text: string) =>
+  parseBlocks(text)
+    .filter(isChecklistItem)
+    .map((block) => block.text.trim());
+
+/** The `sourceItems` for a rewording of a version, provided that it kept every item. */
+export function sourceItemsFor(source: VersionText, reworded: string): string | null {
+  const items = source.sourceItems?.split("\n") ?? itemsIn(source.text);
+  return items.length > 0 && items.length === itemsIn(reworded).length ? items.join("\n") : null;
+}
 
 /** A version's lines, each checklist line with the row that holds its tick. */
-export function pairWithItems({ kind, text }: VersionText, checklist: ChecklistItem[]): NoteLine[] {
-  const blocks = parseBlocks(text);
-  // A polish or a translation has the same items in other words.
-  const isReworded =
-    (kind === "polish" || kind === "translation") &&
-    blocks.filter(isChecklistItem).length === checklist.length;
+export function pairWithItems(version: VersionText, checklist: ChecklistItem[]): NoteLine[] {
+  const ownWords = version.sourceItems?.split("\n");
   const take = takerByText(checklist);
   let position = 0;
-  return blocks.map((block) =>
+  return parseBlocks(version.text).map((block) =>
     isChecklistItem(block)
-      ? { block, item: isReworded ? checklist[position++] : take(block.text.trim()) }
+      ? { block, item: take(ownWords?.[position++] ?? block.text.trim()) }
       : { block },
   );
 }

@@ -5,7 +5,7 @@ import type { Sql } from "../db/database";
 import { readChecklist } from "./checklist";
 import { readShownVersion } from "./versions";
 
-export type VersionSummary = Omit<TextVersion, "text">;
+export type VersionSummary = Omit<TextVersion, "text" | "sourceItems">;
 
 export interface MemoryDetail {
   memory: Memory;

@@ -12,7 +12,7 @@ import { syncChecklist } from "./checklist";
 import { previewOf } from "./preview";
 
 export type NewVersion = Pick<TextVersion, "memoryId" | "kind" | "language" | "text"> &
-  Partial<Pick<TextVersion, "modelId">>;
+  Partial<Pick<TextVersion, "modelId" | "sourceItems">>;
 
 export async function readShownVersion(sql: Sql, memoryId: string): Promise<TextVersion | null> {
   const row = await sql.first<TextVersion>(
@@ -76,12 +76,12 @@ const showFallback = (tx: Transaction, memoryId: string) =>
 /** A memory's first version is shown whatever `show` says. */
 export async function addVersion(
   tx: Transaction,
-  { memoryId, kind, language, text, modelId = null }: NewVersion,
+  { memoryId, kind, language, text, modelId = null, sourceItems = null }: NewVersion,
   { show }: { show: boolean },
 ): Promise<void> {
   const editedFrom = kind === "edit" ? await readShownVersion(tx, memoryId) : null;
   if (show) await hideAll(tx, memoryId);
-  const version = { id: tx.newId(), memoryId, kind, language, text, modelId };
+  const version = { id: tx.newId(), memoryId, kind, language, text, modelId, sourceItems };
   await tx.insert("text_versions", { ...version, createdAt: tx.now, isShown: Number(show) });
   if (!show) await showFallback(tx, memoryId);
   if (kind === "original" || kind === "edit") await followOwnText(tx, memoryId, editedFrom);

@@ -3,6 +3,7 @@ import type { Job, Memory, TextVersion } from "@/packages/types/model";
 import type { Sql, Transaction } from "../db/database";
 import { Refusal } from "../errors";
 import type { JobHandler } from "../jobs/handler";
+import { sourceItemsFor } from "../memories/checklist";
 import { addVersion, type NewVersion } from "../memories/versions";
 import { requireActiveModel } from "../models/shelf";
 import { spaceAfter } from "../text/scripts";
@@ -11,14 +12,15 @@ import { linesOf, sentencesFrom, takeChunk, withLines, type Chunk } from "./chun
 import { promptFor, type Rewrite } from "./prompts";
 import { UnusableAnswer } from "./unusable-answer";
 
-type Source = Pick<TextVersion, "text" | "language">;
+type Source = Pick<TextVersion, "text" | "language" | "sourceItems">;
 
 // On a printed page a long line that stops mid-sentence has only reached the margin.
 const MARGIN_BREAK = /\n(?<=.{30}[\p{L},;]\n)(?=\p{Ll})/gu;
 
 async function readSource(sql: Sql, job: Job): Promise<Source> {
   const source = await sql.first<Source & Pick<Memory, "type">>(
-    `SELECT text, language, type FROM text_versions JOIN memories ON memories.id = memoryId
+    `SELECT text, language, sourceItems, type
+     FROM text_versions JOIN memories ON memories.id = memoryId
      WHERE text_versions.id = ?`,
     job.sourceVersionId,
   );
@@ -54,7 +56,7 @@ async function saveResult(tx: Transaction, job: Job, version: NewVersion): Promi
 /** Polishes or translates a chunk at a time, and goes on after the last chunk that it committed. */
 export const rewriteJob: JobHandler = async ({ db, device, job, signal, advance }) => {
   const { languageModel } = device.models;
-  const { text, language: sourceLanguage } = await readSource(db, job);
+  const { text, sourceItems, language: sourceLanguage } = await readSource(db, job);
   const language = job.language ?? sourceLanguage;
   const rewrite: Rewrite =
     job.kind === "polish" ? { kind: "polish" } : { kind: "translate", language };
@@ -101,12 +103,15 @@ export const rewriteJob: JobHandler = async ({ db, device, job, signal, advance 
     if (sentences.length > 0) model = await requireActiveModel(db);
   }
 
-  return async (tx) =>
-    saveResult(tx, job, {
+  return async (tx) => {
+    const reworded = (await takeParts(tx, job)) + text.slice(done);
+    await saveResult(tx, job, {
       memoryId: job.memoryId,
       kind: job.kind === "polish" ? "polish" : "translation",
       language,
-      text: (await takeParts(tx, job)) + text.slice(done),
+      text: reworded,
+      sourceItems: sourceItemsFor({ text, sourceItems }, reworded),
       modelId: model.id,
     });
+  };
 };

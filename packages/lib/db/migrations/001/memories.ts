@@ -96,6 +96,7 @@ export const MEMORIES = `
     modelId TEXT,
     createdAt INTEGER NOT NULL,
     isShown INTEGER NOT NULL,
+    sourceItems TEXT,
     text TEXT NOT NULL
   );
   CREATE INDEX versions_by_memory ON text_versions (memoryId);
