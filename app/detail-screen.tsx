@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { useEffect, type ReactNode } from "react";
 
@@ -22,7 +23,8 @@ export function DetailScreen({
   });
   const { value: detail, error, reload } = live;
 
-  const isDeleted = detail === null;
+  // A card can still be tapped while its memory is being erased.
+  const isDeleted = useIsFocused() && detail === null;
   useEffect(() => {
     if (isDeleted) navigation.goBack();
   }, [isDeleted, navigation]);

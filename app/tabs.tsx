@@ -6,7 +6,7 @@ import { TabBar } from "@/packages/components/shell/tab-bar";
 import { useIsWide } from "@/packages/hooks/use-is-wide";
 import type { TabRoutes } from "@/packages/types/routes";
 
-import { GraphScreen, loadGraph } from "./graph-screen";
+import { GraphScreen, preloadGraph } from "./graph-screen";
 import { SearchScreen } from "./search-screen";
 import { SettingsScreen } from "./settings-screen";
 import { TimelineScreen } from "./timeline-screen";
@@ -26,7 +26,7 @@ export function Tabs(): ReactNode {
   const isWide = useIsWide();
   useEffect(() => {
     // If this fails, the Graph tab tries again and says why.
-    const timer = setTimeout(() => loadGraph().catch(() => undefined), SETTLED_IN_MS);
+    const timer = setTimeout(() => preloadGraph().catch(() => undefined), SETTLED_IN_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { choose, confirm } from "@/packages/hooks/dialog";
 import { attempt } from "@/packages/hooks/toast";
 import { useNotebook } from "@/packages/hooks/use-notebook";
+import { useScreens } from "@/packages/hooks/use-screens";
 import { TYPE_NAMES } from "@/packages/lib/memories/cards";
 import { deleteMemory } from "@/packages/lib/memories/delete";
 import type { MemoryDetail } from "@/packages/lib/memories/detail";
@@ -15,6 +16,7 @@ import { TopBar } from "../ui/page";
 
 export function DetailBar({ detail }: { detail: MemoryDetail }): ReactNode {
   const notebook = useNotebook();
+  const screens = useScreens();
   const { system } = notebook.device;
   const { memory, asset } = detail;
   const typeName = TYPE_NAMES[memory.type];
@@ -41,7 +43,10 @@ export function DetailBar({ detail }: { detail: MemoryDetail }): ReactNode {
       message: "It will be erased from this device, with all its text. This can’t be undone.",
       action: "Delete",
     });
-    if (isSure) await deleteMemory(notebook, memory.id);
+    if (!isSure) return;
+    // Erasing a long text takes a moment, which need not be spent on this screen.
+    screens.goBack();
+    await deleteMemory(notebook, memory.id);
   }
 
   return (
