@@ -12,5 +12,9 @@ self.ort.env.wasm.numThreads = 1;
 export const { Tensor } = self.ort;
 
 export function openModel(name: string): Promise<InferenceSession> {
-  return self.ort.InferenceSession.create(`${FOLDER}${name}.onnx`, { logSeverityLevel: 3 });
+  return self.ort.InferenceSession.create(`${FOLDER}${name}.onnx`, {
+    logSeverityLevel: 3,
+    // Lets it unpack quantised constants once, not for every token.
+    extra: { session: { disable_quant_qdq: "1" } },
+  });
 }
