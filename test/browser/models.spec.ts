@@ -54,6 +54,14 @@ const hosted = test.extend<{ host: ModelHost }>({
   },
 });
 
+/** A phone has the whole app installed, where a browser fetches the graph's code after its launch. */
+async function goOffline(page) {
+  await openTab(page, "Graph");
+  await shown(page, "Nothing to connect yet").waitFor();
+  await openTab(page, "Timeline");
+  await page.context().setOffline(true);
+}
+
 test("check 5: Polish shows the enhanced version of a memo, and keeps the original exactly", async ({
   page,
 }) => {
@@ -79,14 +87,11 @@ test("check 5: Polish shows the enhanced version of a memo, and keeps the origin
   await expect.poll(() => rowTexts(sentences(page))).toEqual(original);
 });
 
-test("check 6: with no connection, a note is translated into Spanish", async ({
-  page,
-  context,
-}) => {
+test("check 6: with no connection, a note is translated into Spanish", async ({ page }) => {
   await writeNote(page, "Buy bread on Monday.\n- [ ] milk");
   await installPracticeModel(page);
   await expect(cards(page)).toContainText(["Ready"]);
-  await context.setOffline(true);
+  await goOffline(page);
 
   await cards(page).click();
   await button(page, "Translate").click();
@@ -124,7 +129,7 @@ test("check 7: with no model, Polish and Translate are disabled with a hint", as
 
 test("check 9: offline, Download is disabled with “Needs internet”", async ({ page, context }) => {
   await button(page, "Capture").waitFor();
-  await context.setOffline(true);
+  await goOffline(page);
   await openModels(page);
   await expect(shown(card(page), "Needs internet")).toBeVisible();
   await expect(button(card(page), "Download")).toBeDisabled();
